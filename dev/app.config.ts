@@ -1,0 +1,5 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = { name: 'Esen', slug: 'esen', web: { bundler: 'metro' } };
+
+export default config;
