@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
 
 import { createEncryptedStorage, type EncryptedStorage } from '@/services/storage/encryptedStorage';
 import type { DeviceServices } from '@/types/device';
@@ -23,6 +23,8 @@ export function DeviceServicesProvider({
     () => ({ deviceServices, encryptedStorage: createEncryptedStorage(deviceServices) }),
     [deviceServices],
   );
+  // A previous process may have been terminated before it deleted its plaintext files.
+  useEffect(() => void deviceServices.fileSystem.clearTemporaryFiles(), [deviceServices]);
   return <DeviceContext value={value}>{children}</DeviceContext>;
 }
 

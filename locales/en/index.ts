@@ -1,1 +1,2 @@
+export { device } from './device';
 export { navigation } from './navigation';

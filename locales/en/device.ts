@@ -1,0 +1,3 @@
+export const device = {
+  confirm: 'Done',
+} as const;

@@ -1,0 +1,7 @@
+import type { Translation } from '@/types/i18n';
+
+import type { device as english } from '../en/device';
+
+export const device: Translation<typeof english> = {
+  confirm: 'Tamam',
+};
