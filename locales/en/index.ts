@@ -1,2 +1,3 @@
+export { common } from './common';
 export { device } from './device';
 export { navigation } from './navigation';

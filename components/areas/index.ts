@@ -1,0 +1,3 @@
+export { getAreaAppearance } from './appearance';
+export { AreaChip } from './AreaChip';
+export { AreaIcon } from './AreaIcon';

@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, spacing } from '@/constants/dimensions';
+import { durations } from '@/constants/motion';
+import { shadows } from '@/constants/palette';
+import { createStyleHook } from '@/context/theme';
+import { hideToast, type Toast, useToastStore } from '@/context/toast';
+
+import { FadeIn } from './FadeIn';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+/** Clears the tab bar and a screen's footer. */
+const bottomOffset = 88;
+
+const toneIcons = { success: 'checkmark-circle', error: 'alert-circle' } as const;
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  return toast && <ToastView toast={toast} />;
+}
+
+function ToastView({ toast }: { toast: Toast }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, tone, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? durations.toastWithAction : durations.toast);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}
+    >
+      <FadeIn role="alert" pointerEvents="box-none" style={styles.toast}>
+        <View pointerEvents="none" style={styles.message}>
+          {tone && <Icon name={toneIcons[tone]} color="onInverse" />}
+          <Text variant="label" color="onInverse">
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <TextLink
+            label={action.label}
+            color="inverseAccent"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </FadeIn>
+    </KeyboardStickyView>
+  );
+}
+
+// Only the action takes touches, so a toast never blocks the content under it.
+const useStyles = createStyleHook((palette) => ({
+  anchor: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: palette.inverse,
+    boxShadow: shadows.floating,
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 14,
+  },
+}));
