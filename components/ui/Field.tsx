@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import { textStyles } from '@/constants/typography';
@@ -87,7 +88,10 @@ export function SelectField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={value ? `${fieldProps.label}: ${value}` : fieldProps.label}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
       >
         {icon && <Icon name={icon} color="muted" />}
