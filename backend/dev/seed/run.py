@@ -1,0 +1,16 @@
+from sqlmodel import select
+
+from dev.seed.accounts import seed_patient_logins
+from esen.models.users import User
+from esen.services.runtime import Runtime
+from esen.services.transaction import open_transaction
+
+# A step may read the rows of earlier steps.
+SEED_STEPS = (seed_patient_logins,)
+
+
+async def seed_empty_database(runtime: Runtime) -> None:
+    async with open_transaction(runtime) as transaction:
+        if await transaction.fetch_one(select(User.id).limit(1)) is None:
+            for seed_step in SEED_STEPS:
+                await seed_step(transaction)

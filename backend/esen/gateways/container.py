@@ -1,0 +1,27 @@
+from dataclasses import dataclass
+
+from esen.config import Settings
+from esen.gateways.database import Database
+from esen.gateways.file_storage import FileStorage
+from esen.gateways.mail import Mailer, SmtpMailer
+from esen.gateways.push import PushGateway, SocketPushGateway
+from esen.security.encryption import KeyRing
+
+
+@dataclass(frozen=True)
+class Gateways:
+    database: Database
+    file_storage: FileStorage
+    mailer: Mailer
+    push: PushGateway
+
+
+def create_gateways(settings: Settings) -> Gateways:
+    key_ring = KeyRing(settings.encryption_keys.get_secret_value())
+    database = Database(settings.database_url, key_ring, settings.database_pool_size)
+    return Gateways(
+        database=database,
+        file_storage=FileStorage(settings.file_storage_url, key_ring),
+        mailer=SmtpMailer(settings),
+        push=SocketPushGateway(database),
+    )

@@ -1,0 +1,75 @@
+from typing import Any, Protocol
+
+import asyncpg
+from sqlalchemy import Executable, Result
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from esen.models.encrypted import register_key_ring
+from esen.security.encryption import KeyRing
+
+Row = dict[str, Any]
+
+
+class Queryable(Protocol):
+    """What a read needs. Both `Database` and an open `Transaction` provide it."""
+
+    async def fetch_all(self, statement: Executable, /, **parameters: Any) -> list[Row]: ...
+
+    async def fetch_one(self, statement: Executable, /, **parameters: Any) -> Row | None:
+        rows = await self.fetch_all(statement, **parameters)
+        return rows[0] if rows else None
+
+
+class Database(Queryable):
+    """Single statements run on an autocommit pool, which saves BEGIN and COMMIT round trips.
+
+    Transactions have their own pool, so waiting on row locks never starves reads.
+    """
+
+    def __init__(self, database_url: str, key_ring: KeyRing, pool_size: int = 10) -> None:
+        self._transaction_engine = _create_engine(
+            database_url, key_ring, pool_size=pool_size, pool_pre_ping=True
+        )
+        self._autocommit_engine = _create_engine(
+            database_url,
+            key_ring,
+            pool_size=pool_size,
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+            pool_reset_on_return=None,
+        )
+
+    async def fetch_all(self, statement: Executable, /, **parameters: Any) -> list[Row]:
+        connection = await self._autocommit_engine.connect()
+        try:
+            return read_rows(await connection.execute(statement, parameters))
+        finally:
+            # `async with` would spawn a task per statement to shield this call.
+            await connection.close()
+
+    def create_session(self) -> AsyncSession:
+        return AsyncSession(self._transaction_engine, expire_on_commit=False)
+
+    async def close(self) -> None:
+        await self._transaction_engine.dispose()
+        await self._autocommit_engine.dispose()
+
+
+def read_rows(result: Result[Any]) -> list[Row]:
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def _create_engine(database_url: str, key_ring: KeyRing, **options: Any) -> AsyncEngine:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses a plain libpq address, including `sslmode`.
+        async_creator=lambda: asyncpg.connect(database_url),
+        # An SQL error would otherwise log the plaintext of encrypted columns.
+        hide_parameters=True,
+        max_overflow=0,
+        **options,
+    )
+    register_key_ring(engine.dialect, key_ring)
+    return engine

@@ -1,0 +1,28 @@
+import asyncio
+from contextlib import suppress
+
+import fsspec
+
+from esen.security.encryption import KeyRing
+
+
+class FileStorage:
+    """Encrypted files in the directory or S3-compatible bucket at an fsspec URL."""
+
+    def __init__(self, storage_url: str, key_ring: KeyRing) -> None:
+        self._files = fsspec.get_mapper(storage_url)
+        self._key_ring = key_ring
+
+    async def write(self, storage_key: str, content: bytes) -> None:
+        await asyncio.to_thread(self._encrypt_and_write, storage_key, content)
+
+    async def read(self, storage_key: str) -> bytes:
+        return await asyncio.to_thread(lambda: self._key_ring.decrypt(self._files[storage_key]))
+
+    async def delete(self, storage_key: str) -> None:
+        """Succeeds when the file is already absent."""
+        with suppress(FileNotFoundError):
+            await asyncio.to_thread(self._files.fs.rm_file, f"{self._files.root}/{storage_key}")
+
+    def _encrypt_and_write(self, storage_key: str, content: bytes) -> None:
+        self._files[storage_key] = self._key_ring.encrypt(content)

@@ -1,0 +1,43 @@
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from esen.jobs.leader import LeaderLock
+from esen.services.credential_cleanup import delete_expired_credentials
+from esen.services.runtime import Runtime
+from esen.services.transaction import Transaction, open_transaction
+
+Job = Callable[[Transaction], Awaitable[None]]
+
+# Each job is idempotent and runs in one transaction, in the leader process only.
+JOB_INTERVALS: dict[Job, timedelta] = {
+    delete_expired_credentials: timedelta(hours=1),
+}
+
+
+@asynccontextmanager
+async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
+    leader_lock = LeaderLock(runtime.settings.database_url)
+
+    async def run_as_leader(job: Job) -> None:
+        if await leader_lock.try_acquire():
+            async with open_transaction(runtime) as transaction:
+                await job(transaction)
+
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            run_as_leader,
+            "interval",
+            args=[job],
+            name=job.__name__,
+            seconds=interval.total_seconds(),
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        leader_lock.release()

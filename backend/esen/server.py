@@ -1,0 +1,18 @@
+import uvicorn
+from fastapi import FastAPI
+
+MAX_SOCKET_FRAME_BYTES = 64 * 1024
+
+
+def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    config = uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        # uvicorn's access log contains query strings: search text, coordinates and signatures.
+        access_log=False,
+        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        # Halves the memory of an idle socket; frames are too small to gain from compression.
+        ws_per_message_deflate=False,
+    )
+    return uvicorn.Server(config)

@@ -1,0 +1,51 @@
+import tomllib
+from importlib.resources import files
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
+
+from esen.errors import InvalidInputError
+from esen.gateways.database import Queryable
+from esen.models.areas import TreatmentArea
+from esen.schemas.areas import Area
+from esen.schemas.base import Page
+from esen.services.queries import PagedQuery, PageRequest, select_fields
+from esen.services.transaction import Transaction
+
+AREA_FIELDS = select_fields(Area, TreatmentArea)
+AREAS = PagedQuery(
+    AREA_FIELDS,
+    TreatmentArea.position,
+    TreatmentArea.id,
+    descending=False,
+    cursor_type=tuple[int, str],
+)
+
+
+async def list_areas(database: Queryable, page: PageRequest) -> Page[Area]:
+    return Page[Area].model_validate(await AREAS.fetch_page(database, page))
+
+
+async def get_area(database: Queryable, area_id: str) -> Area:
+    row = await database.fetch_one(AREA_FIELDS.where(col(TreatmentArea.id) == area_id))
+    if row is None:
+        raise InvalidInputError(f"areaId {area_id!r} is unknown", fields={"areaId": "unknown"})
+    return Area.model_validate(row)
+
+
+def parse_area_file(area_id: str, toml_text: str) -> TreatmentArea:
+    values = tomllib.loads(toml_text)
+    terms = values.pop("terms_tr", []) + values.pop("terms_en", [])
+    examples = values.pop("examples_tr", []) + values.pop("examples_en", [])
+    return TreatmentArea.model_validate(
+        values | {"id": area_id, "terms": terms, "examples": examples}
+    )
+
+
+async def install_bundled_areas(transaction: Transaction) -> None:
+    """Inserts the bundled areas that are missing, and keeps an operator's edits."""
+    for path in files("esen").joinpath("data", "areas").iterdir():
+        area = parse_area_file(path.name.removesuffix(".toml"), path.read_text(encoding="utf-8"))
+        await transaction.session.exec(
+            insert(TreatmentArea).values(area.model_dump()).on_conflict_do_nothing()
+        )
