@@ -14,6 +14,7 @@ from esen.routes import (
     areas,
     auth,
     me,
+    notifications,
     readiness,
     socket,
 )
@@ -29,6 +30,7 @@ ROUTERS = (
     areas.router,
     auth.router,
     me.router,
+    notifications.router,
     readiness.router,
     socket.router,
 )

@@ -6,6 +6,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from esen.jobs.leader import LeaderLock
 from esen.services.credential_cleanup import delete_expired_credentials
+from esen.services.notification_emails import email_unread_notifications
 from esen.services.runtime import Runtime
 from esen.services.transaction import Transaction, open_transaction
 
@@ -14,6 +15,7 @@ Job = Callable[[Transaction], Awaitable[None]]
 # Each job is idempotent and runs in one transaction, in the leader process only.
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
+    email_unread_notifications: timedelta(minutes=1),
 }
 
 

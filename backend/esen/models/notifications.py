@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlmodel import Field
 
 from esen.models.base import Entity, create_enum_type
@@ -26,7 +26,11 @@ class NotificationKind(StrEnum):
 
 
 class Notification(Entity, table=True):
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "target_id", postgresql_where=text("read_at IS NULL")),
+        Index(None, "created_at", postgresql_where=text("read_at IS NULL")),
+    )
 
     user_id: UUID = Field(foreign_key="user.id", ondelete="CASCADE")
     kind: NotificationKind = Field(sa_type=create_enum_type(NotificationKind))

@@ -37,6 +37,7 @@ class User(Entity, table=True):
     marketplace_notifications_enabled: bool = True
     medication_reminders_enabled: bool = True
     reminder_drug_names_enabled: bool = False
+    notification_emailed_at: datetime | None = None
 
 
 class UserSession(Entity, table=True):

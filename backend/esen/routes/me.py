@@ -12,6 +12,7 @@ from esen.schemas.users import (
     ConsentGrant,
     InviteAcceptance,
     PatientOnboarding,
+    ProfileUpdate,
     PushRegistration,
     UserProfile,
 )
@@ -23,6 +24,14 @@ router = APIRouter(tags=["me"])
 @router.get("/me")
 async def get_me(caller: CallerDep, database: DatabaseDep) -> UserProfile:
     return await users.get_user_profile(database, caller.id)
+
+
+@router.patch("/me")
+async def update_me(
+    body: ProfileUpdate, caller: CallerDep, transaction: TransactionDep
+) -> UserProfile:
+    await users.update_profile(transaction, caller.id, body)
+    return await users.get_user_profile(transaction, caller.id)
 
 
 @router.post("/me/onboarding")

@@ -83,6 +83,19 @@ class PatientOnboarding(Schema):
     )
 
 
+class ProfileUpdate(Schema):
+    """An omitted field keeps its value. Only `birthYear` accepts null."""
+
+    display_name: DisplayName = Field(default_factory=str)
+    birth_year: BirthYear | None = None
+    city: City = Field(default_factory=str)
+    language: Language = Field(default_factory=lambda: Language.TR)
+    water_goal_ml: int = Field(default_factory=int, ge=500, le=5000)
+    marketplace_notifications_enabled: bool = Field(default_factory=bool)
+    medication_reminders_enabled: bool = Field(default_factory=bool)
+    reminder_drug_names_enabled: bool = Field(default_factory=bool)
+
+
 class InviteAcceptance(Schema):
     display_name: DisplayName
     invite_code: Annotated[str, constrain_text(1, 40)]

@@ -7,7 +7,8 @@ from esen.errors import ConflictError, UnauthorizedError
 from esen.gateways.database import Queryable
 from esen.models.centres import Centre
 from esen.models.users import Role, User
-from esen.schemas.users import PatientOnboarding, UserProfile
+from esen.schemas.base import get_field_values
+from esen.schemas.users import PatientOnboarding, ProfileUpdate, UserProfile
 from esen.services.queries import select_fields
 from esen.services.transaction import Transaction
 
@@ -42,6 +43,11 @@ async def onboard_patient(
     user.city = onboarding.city
     if onboarding.consent_version is not None:
         await grant_consent(transaction, user_id, onboarding.consent_version)
+
+
+async def update_profile(transaction: Transaction, user_id: UUID, update: ProfileUpdate) -> None:
+    user = await lock_user(transaction, user_id)
+    user.sqlmodel_update(get_field_values(update))
 
 
 async def grant_consent(transaction: Transaction, user_id: UUID, consent_version: str) -> None:
