@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ColumnElement, Index, UniqueConstraint, literal_column, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
@@ -19,12 +20,29 @@ class AppointmentStatus(StrEnum):
     NO_SHOW = "no_show"
 
 
+class ClosureCause(StrEnum):
+    """Why an appointment became `declined` or `cancelled`."""
+
+    PATIENT = "patient"
+    CENTRE = "centre"
+    UNANSWERED = "unanswered"
+    RESCHEDULED = "rescheduled"
+    SUSPENSION = "suspension"
+
+
 class Appointment(Entity, table=True):
     __table_args__ = (
         CheckConstraint("starts_at < ends_at", "period"),
         UniqueConstraint("patient_id", "client_id"),
         Index(None, "patient_id", "starts_at", "id"),
         Index(None, "centre_id", "starts_at", "id"),
+        Index(
+            "ix_appointment_requested",
+            "centre_id",
+            "starts_at",
+            "id",
+            postgresql_where=text("status = 'requested'"),
+        ),
         ExcludeConstraint(
             ("service_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -49,6 +67,22 @@ class Appointment(Entity, table=True):
     status: AppointmentStatus = Field(
         default=AppointmentStatus.REQUESTED, sa_type=create_enum_type(AppointmentStatus)
     )
+    confirmed_at: datetime | None = None
+    # When the appointment reached a final status.
+    closed_at: datetime | None = None
+    closure_cause: ClosureCause | None = Field(default=None, sa_type=create_enum_type(ClosureCause))
+    cancel_reason: str | None = Field(default=None, sa_type=EncryptedText)
     decline_reason: str | None = Field(default=None, sa_type=EncryptedText)
     calendar_event_id: str | None = None
+    # `calendar_event_id` is valid only on this installation of the app.
     calendar_installation_id: str | None = None
+    # True while the phone has yet to move or delete the event.
+    is_calendar_event_outdated: bool = False
+
+
+def has_status(appointment: Any, *statuses: AppointmentStatus) -> ColumnElement[bool]:
+    """Inlines `statuses`: a generic plan cannot match a bound parameter to a partial index."""
+    condition: ColumnElement[bool] = appointment.status.in_(
+        [literal_column(f"'{status}'") for status in statuses]
+    )
+    return condition
