@@ -13,6 +13,7 @@ from esen.realtime.listener import listen_for_broadcasts
 from esen.routes import (
     areas,
     auth,
+    health_records,
     me,
     notifications,
     readiness,
@@ -29,6 +30,7 @@ STARTUP_TIMEOUT_SECONDS = 15
 ROUTERS = (
     areas.router,
     auth.router,
+    health_records.router,
     me.router,
     notifications.router,
     readiness.router,

@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { DateTimePickerProps } from '@/types/device';
 
-import { PickerDialog } from './PickerDialog';
+import { PickerSheet } from './PickerSheet';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 /** Both locales show a 24-hour wheel. */
@@ -48,7 +48,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
   const [selection, setSelection] = useState(parseValue(props));
   const confirmSelection = (): void => onConfirm(format(selection, VALUE_FORMATS[mode]));
   return (
-    <PickerDialog onConfirm={confirmSelection} onDismiss={onDismiss} title={title}>
+    <PickerSheet onConfirm={confirmSelection} onDismiss={onDismiss} title={title}>
       <NativePicker
         display={mode === 'date' ? 'inline' : 'spinner'}
         locale={IOS_LOCALES[language]}
@@ -58,7 +58,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
         style={styles.picker}
         value={selection}
       />
-    </PickerDialog>
+    </PickerSheet>
   );
 }
 

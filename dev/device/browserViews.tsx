@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { PickerDialog } from '@/components/device/PickerDialog';
+import { PickerSheet } from '@/components/device/PickerSheet';
 import type { DateTimePickerProps, MapPreviewProps, VideoPlayerProps } from '@/types/device';
 
 /** A schematic street map with a marker. */
@@ -32,7 +32,7 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
   const [value, setValue] = useState(props.value);
   const confirmValue = (): void => (value ? onConfirm(value) : onDismiss());
   return (
-    <PickerDialog onConfirm={confirmValue} onDismiss={onDismiss} title={title}>
+    <PickerSheet onConfirm={confirmValue} onDismiss={onDismiss} title={title}>
       <input
         aria-label={title}
         min={minimumDate}
@@ -47,9 +47,9 @@ export function DateTimePicker(props: DateTimePickerProps): ReactElement {
           padding: 16,
         }}
         type={mode}
-        value={value}
+        defaultValue={props.value}
       />
-    </PickerDialog>
+    </PickerSheet>
   );
 }
 

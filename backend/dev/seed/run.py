@@ -1,12 +1,16 @@
 from sqlmodel import select
 
 from dev.seed.accounts import seed_patient_logins
+from dev.seed.health_records import seed_health_records
 from esen.models.users import User
 from esen.services.runtime import Runtime
 from esen.services.transaction import open_transaction
 
 # A step may read the rows of earlier steps.
-SEED_STEPS = (seed_patient_logins,)
+SEED_STEPS = (
+    seed_patient_logins,
+    seed_health_records,
+)
 
 
 async def seed_empty_database(runtime: Runtime) -> None:
