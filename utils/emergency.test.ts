@@ -31,12 +31,16 @@ describe('detectEmergency', () => {
     });
   });
 
-  it.each(['GÖĞÜS AĞRISI', 'gogsum sikisiyor', 'BAYILDIM', 'bayıldııım', 'chets pain', 'can’t breath'])(
-    'flags the spelling "%s"',
-    (text) => {
-      expect(detectEmergency(text)).toBe(true);
-    },
-  );
+  it.each([
+    'GÖĞÜS AĞRISI',
+    'gogsum sikisiyor',
+    'BAYILDIM',
+    'bayıldııım',
+    'chets pain',
+    'can’t breath',
+  ])('flags the spelling "%s"', (text) => {
+    expect(detectEmergency(text)).toBe(true);
+  });
 
   it.each([
     'no chest pain',

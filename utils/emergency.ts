@@ -1,5 +1,9 @@
 import { COMBINATIONS } from '@/constants/emergency/combinations';
-import { SIGN_WEIGHTS, THRESHOLD_STEP_WORD_COUNTS, WARNING_SCORE_THRESHOLD } from '@/constants/emergency/warningScore';
+import {
+  SIGN_WEIGHTS,
+  THRESHOLD_STEP_WORD_COUNTS,
+  WARNING_SCORE_THRESHOLD,
+} from '@/constants/emergency/warningScore';
 import type { EmergencyKind } from '@/types/emergency';
 
 import { findNegations } from './emergencyCheck/negation';
@@ -65,7 +69,8 @@ function findEmergencySigns(text: AnalysedText): string[] {
   const getClauseIndex = (index: number) => text.tokens[index]?.clauseIndex;
   const isAcute = findMatches(text, acutePhrases).some((match) => !isNegated(text, match));
   const pastClauses = new Set(findMatches(text, remotePastPhrases).flat().map(getClauseIndex));
-  const isCurrent = (match: Match) => match.some((index) => !pastClauses.has(getClauseIndex(index)));
+  const isCurrent = (match: Match) =>
+    match.some((index) => !pastClauses.has(getClauseIndex(index)));
 
   return emergencySigns
     .filter((sign) => {

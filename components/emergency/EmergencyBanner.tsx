@@ -60,7 +60,13 @@ function EmergencyNotice({ kind, compact, style }: EmergencyNoticeProps) {
         </Text>
       </Row>
       <Text variant="metadata">{message}</Text>
-      <Button size="small" variant={buttonVariant} icon="call" label={t('call')} onPress={callEmergencyNumber} />
+      <Button
+        size="small"
+        variant={buttonVariant}
+        icon="call"
+        label={t('call')}
+        onPress={callEmergencyNumber}
+      />
       {!compact && (
         <Text variant="metadata" color="secondary">
           {t('abroad')}

@@ -7,94 +7,96 @@ import { AFTERCARE_PHRASES, LONG_STANDING_PHRASES, REMOTE_PAST_PHRASES } from '.
  * such as a relative, a vital organ and something that it has stopped doing.
  */
 export const CUES = {
-witness: {
-en: ['my|our .. dad*|father*|mum*|mom*|mother*|husband*|wife*|son|sons|daughter*|kid*|child*|boy|girl|brother*|sister*|friend*|boyfriend|girlfriend|partner|neighbo*|roommate|colleague|uncle|aunt',
-'grandpa*|grandma*|grandad*|grandfather*|grandmother*|granny|nan|hubby|toddler|@infant|hes|shes|someone',
-],
-tr: ['baba*|anne*|dede*|nine*|eşim*|kocam*|karım*|oğl*|kızım*|çocuk|çocuğ*|kardeş*|abim*|abla*|arkadaş*|komşu*|kayın*|teyze*|amca*|dayım*|halam*|torun*|biri',
-],
-exclusions: ['my|our .. has|had .. similar|same',
-],
-},
-vitalFunction: {
-en: ['chest|heart|ribs|lungs|breath*|breth*|speech|speak*|talk*|words|awake|wake|conscious*|airway|tongue',
-],
-tr: ['@chest|kalb*|nefes*|soluk|soluğ*|konuş*|dili|dilim|bilinc*|nabz*|uyan*',
-],
-exclusions: ['heart rate|sounds',
-'lungs|chest .. clear|normal',
-],
-},
-vulnerableBodyPart: {
-en: ['head|neck|throat|face|mouth|lips|arm|side|@eye|vision|@abdomen|body|bone',
-],
-tr: ['@head|boyn*|boğaz*|@face|kolu*|taraf*|@eye|karnı*|vücud*|kemik|kemiğ*',
-],
-},
-incapacity: {
-en: ['cant|cannot|wont|unable|barely|isnt|struggl*|stopped',
-'no longer',
-],
-tr: ['alamıy*|yapamıy*|edemiy*|duramıy*|kalkamıy*|açamıy*|göremiy*|tutamıy*|oynatamıy*|etmiy*|vermiy*|gelmiy*|durmuy*|çıkmıy*|görmüy*|bilmiy*|duymuy*|tutmuy*|olmuy*|zorlan*',
-],
-},
-alarmingAppearance: {
-en: ['blue|purple|grey|gray|floppy|limp|stiff|shaking|jerk*|twitch*|foam*|froth*|drool*|gurgl*|screaming|staring|blank|bulging|glazed|cold|twisted|bent|floor|ground|gagging|moaning|groaning',
-],
-tr: ['mosmor|morar*|kaskatı|kasıl*|titri*|köpü*|salya*|çığlık|bağırıyo*|inliyo*|yerde|yere|buz|hareketsiz|yamu*',
-'boş bak*',
-],
-},
-injuryEvent: {
-en: ['hit|struck|thrown|smashed|slammed|crash*|accident*|attacked|bitten|stung|sliced|slashed|gash*|ripped|snapped|crushed|trapped|stuck|spilled|splashed|burned|burnt|swallowed|drank|ate|inhaled|shock*|knife|fire|smoke|gas',
-],
-tr: ['çarptı*|çarpmış|kaza*|kesti*|kesildi|kırıldı|koptu|ezildi|sıkıştı|battı|saplandı|ısırdı|soktu|yandı|döküldü|yuttu*|yutmuş|içti|içmiş|yedi|yemiş|kaçtı|patladı|duman*|açıldı',
-],
-},
-intensifier: {
-en: ['@severe|badly|massive|nonstop|everywhere|buckets|covered|rapidly|worse|worsening',
-'really|very|so bad',
-],
-tr: ['fena|aşırı|durmadan|gittikçe|feci',
-'çok kötü',
-],
-},
-mildness: {
-en: ['mild*|slight*|minor|small|bit',
-'low grade',
-'otherwise well|fine|healthy',
-'feeding|eating|drinking|playing normally|well',
-],
-tr: ['hafif*|biraz|ufak|azıcık',
-],
-exclusions: ['dog|snake|cat|tongue',
-],
-},
-commonInfection: {
-en: ['sore throat',
-'runny|blocked|stuffy nose',
-'congestion|sneez*|sinus*|tonsil*|earache|flu|itch*',
-],
-tr: ['grip|nezle|hapşır*|sinüzit*|bademcik*|kaşın*',
-'burun* ak*|tıkan*',
-],
-},
-electiveTopic: {
-en: ['tooth*|teeth|dental|dentist|gum|gums|molar|crown|veneer*|implant*|braces|hair|acne|wrinkle*|botox|filler*|cosmetic|lift|tattoo|mole|laser|glasses|varicose|snor*|ivf|therapy|diet',
-'replacement|hearing',
-],
-tr: ['diş|dişi*|dişl*|dişç*|dolgu*|saç|saçı*|saçl*|sivilce*|kırışık*|botoks*|estetik|estetiğ*|lazer*|gözlük*|varis*|horl*|terapi*|diyet*',
-'protez*',
-],
-},
-longStanding: {
-en: [...LONG_STANDING_PHRASES, ...REMOTE_PAST_PHRASES, ...AFTERCARE_PHRASES, 'always|often|usually|whenever|recurr*'],
-tr: ['genelde|genellikle|geceleri|sabahları|haftadır', 'sık sık'],
-},
-oppressiveFeeling: {
-en: ['crush*|squeez*|tight*|pressure|heaviness|tearing|stabbing|choke*',
-],
-tr: ['sıkış*|daral*|baskı*|tıkanıyo*|saplan*|yırtıl*',
-],
-},
+  witness: {
+    en: [
+      'my|our .. dad*|father*|mum*|mom*|mother*|husband*|wife*|son|sons|daughter*|kid*|child*|boy|girl|brother*|sister*|friend*|boyfriend|girlfriend|partner|neighbo*|roommate|colleague|uncle|aunt',
+      'grandpa*|grandma*|grandad*|grandfather*|grandmother*|granny|nan|hubby|toddler|@infant|hes|shes|someone',
+    ],
+    tr: [
+      'baba*|anne*|dede*|nine*|eşim*|kocam*|karım*|oğl*|kızım*|çocuk|çocuğ*|kardeş*|abim*|abla*|arkadaş*|komşu*|kayın*|teyze*|amca*|dayım*|halam*|torun*|biri',
+    ],
+    exclusions: ['my|our .. has|had .. similar|same'],
+  },
+  vitalFunction: {
+    en: [
+      'chest|heart|ribs|lungs|breath*|breth*|speech|speak*|talk*|words|awake|wake|conscious*|airway|tongue',
+    ],
+    tr: ['@chest|kalb*|nefes*|soluk|soluğ*|konuş*|dili|dilim|bilinc*|nabz*|uyan*'],
+    exclusions: ['heart rate|sounds', 'lungs|chest .. clear|normal'],
+  },
+  vulnerableBodyPart: {
+    en: ['head|neck|throat|face|mouth|lips|arm|side|@eye|vision|@abdomen|body|bone'],
+    tr: ['@head|boyn*|boğaz*|@face|kolu*|taraf*|@eye|karnı*|vücud*|kemik|kemiğ*'],
+  },
+  incapacity: {
+    en: ['cant|cannot|wont|unable|barely|isnt|struggl*|stopped', 'no longer'],
+    tr: [
+      'alamıy*|yapamıy*|edemiy*|duramıy*|kalkamıy*|açamıy*|göremiy*|tutamıy*|oynatamıy*|etmiy*|vermiy*|gelmiy*|durmuy*|çıkmıy*|görmüy*|bilmiy*|duymuy*|tutmuy*|olmuy*|zorlan*',
+    ],
+  },
+  alarmingAppearance: {
+    en: [
+      'blue|purple|grey|gray|floppy|limp|stiff|shaking|jerk*|twitch*|foam*|froth*|drool*|gurgl*|screaming|staring|blank|bulging|glazed|cold|twisted|bent|floor|ground|gagging|moaning|groaning',
+    ],
+    tr: [
+      'mosmor|morar*|kaskatı|kasıl*|titri*|köpü*|salya*|çığlık|bağırıyo*|inliyo*|yerde|yere|buz|hareketsiz|yamu*',
+      'boş bak*',
+    ],
+  },
+  injuryEvent: {
+    en: [
+      'hit|struck|thrown|smashed|slammed|crash*|accident*|attacked|bitten|stung|sliced|slashed|gash*|ripped|snapped|crushed|trapped|stuck|spilled|splashed|burned|burnt|swallowed|drank|ate|inhaled|shock*|knife|fire|smoke|gas',
+    ],
+    tr: [
+      'çarptı*|çarpmış|kaza*|kesti*|kesildi|kırıldı|koptu|ezildi|sıkıştı|battı|saplandı|ısırdı|soktu|yandı|döküldü|yuttu*|yutmuş|içti|içmiş|yedi|yemiş|kaçtı|patladı|duman*|açıldı',
+    ],
+  },
+  intensifier: {
+    en: [
+      '@severe|badly|massive|nonstop|everywhere|buckets|covered|rapidly|worse|worsening',
+      'really|very|so bad',
+    ],
+    tr: ['fena|aşırı|durmadan|gittikçe|feci', 'çok kötü'],
+  },
+  mildness: {
+    en: [
+      'mild*|slight*|minor|small|bit',
+      'low grade',
+      'otherwise well|fine|healthy',
+      'feeding|eating|drinking|playing normally|well',
+    ],
+    tr: ['hafif*|biraz|ufak|azıcık'],
+    exclusions: ['dog|snake|cat|tongue'],
+  },
+  commonInfection: {
+    en: [
+      'sore throat',
+      'runny|blocked|stuffy nose',
+      'congestion|sneez*|sinus*|tonsil*|earache|flu|itch*',
+    ],
+    tr: ['grip|nezle|hapşır*|sinüzit*|bademcik*|kaşın*', 'burun* ak*|tıkan*'],
+  },
+  electiveTopic: {
+    en: [
+      'tooth*|teeth|dental|dentist|gum|gums|molar|crown|veneer*|implant*|braces|hair|acne|wrinkle*|botox|filler*|cosmetic|lift|tattoo|mole|laser|glasses|varicose|snor*|ivf|therapy|diet',
+      'replacement|hearing',
+    ],
+    tr: [
+      'diş|dişi*|dişl*|dişç*|dolgu*|saç|saçı*|saçl*|sivilce*|kırışık*|botoks*|estetik|estetiğ*|lazer*|gözlük*|varis*|horl*|terapi*|diyet*',
+      'protez*',
+    ],
+  },
+  longStanding: {
+    en: [
+      ...LONG_STANDING_PHRASES,
+      ...REMOTE_PAST_PHRASES,
+      ...AFTERCARE_PHRASES,
+      'always|often|usually|whenever|recurr*',
+    ],
+    tr: ['genelde|genellikle|geceleri|sabahları|haftadır', 'sık sık'],
+  },
+  oppressiveFeeling: {
+    en: ['crush*|squeez*|tight*|pressure|heaviness|tearing|stabbing|choke*'],
+    tr: ['sıkış*|daral*|baskı*|tıkanıyo*|saplan*|yırtıl*'],
+  },
 } satisfies Record<string, Sign>;

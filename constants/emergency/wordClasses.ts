@@ -7,16 +7,25 @@ export const WORD_CLASSES: Record<string, readonly string[]> = {
   ],
   back: ['back|backache|flank|loin|kidney|spine', 'sırt*|bel|belim*|beli|belin*|böğr*|böbre*'],
   calf: ['calf|calves|leg|thigh', 'baldır*|bacak|bacakta|bacağ*'],
-  chest: ['chest|chests|chst|breastbone|sternum|ribcage', 'göğüs*|göğs*|gögüs*|göüs*|gövs*|göks*|bağrı*'],
+  chest: [
+    'chest|chests|chst|breastbone|sternum|ribcage',
+    'göğüs*|göğs*|gögüs*|göüs*|gövs*|göks*|bağrı*',
+  ],
   eye: ['eye|eyes|eyeball', 'göz|gözü*|göze|gözde*|gözler*'],
-  face: ['face|faces|facial|mouth|smile|lip|lips', 'yüz|yüzü|yüzüm*|yüzünün|yüzünde|yüzde|ağız|ağzı*|dudağ*'],
+  face: [
+    'face|faces|facial|mouth|smile|lip|lips',
+    'yüz|yüzü|yüzüm*|yüzünün|yüzünde|yüzde|ağız|ağzı*|dudağ*',
+  ],
   head: ['head|skull|forehead', 'baş|başı|başım*|başını*|başına|başından|başında|kafa*'],
   heart: ['heart|heartbeat|pulse', 'kalp|kalb*|kalpte|yüreğ*|nabız|nabz*'],
   limb: [
     'arm|arms|leg|legs|hand|foot|limb|limbs|side',
     'kol|kolu*|kolda|kollar*|bacak*|bacağ*|eli|elim*|elini*|ayağ*|taraf*|yanı|yanım|yanını',
   ],
-  airway: ['throat|tongue|lip|lips|airway*|windpipe', 'boğaz*|dil|dili|dilim*|dilin*|dudak*|dudağ*|gırtla*'],
+  airway: [
+    'throat|tongue|lip|lips|airway*|windpipe',
+    'boğaz*|dil|dili|dilim*|dilin*|dudak*|dudağ*|gırtla*',
+  ],
   testicle: [
     'testic*|testis|testes|scrot*|balls|ball',
     'testis*|yumurtam*|hayalar*|hayam*|taşak*|taşağ*|skrotum*',
@@ -55,7 +64,9 @@ export const WORD_CLASSES: Record<string, readonly string[]> = {
   cannot: [
     'cant|cannot|couldnt|unable|inability|barely|hardly|struggl*|trouble|difficult*|hard|impossible|fighting',
   ],
-  not: ['not|isnt|wont|doesnt|didnt|hasnt|havent|wouldnt|arent|dont|cant|cannot|couldnt|unable|never'],
+  not: [
+    'not|isnt|wont|doesnt|didnt|hasnt|havent|wouldnt|arent|dont|cant|cannot|couldnt|unable|never',
+  ],
   severe: [
     'severe*|excruciating|unbearabl*|agonis*|agoniz*|agony|worst|intense*|extreme*|terrible|horrible|horrific|awful|violent*|blinding|screaming|writhing|doubled|insane',
     'şiddetli*|dayanılmaz|dayanamıy*|korkunç|müthiş|feci|kıvran*|berbat|inanılmaz|dehşet',
@@ -67,10 +78,7 @@ export const WORD_CLASSES: Record<string, readonly string[]> = {
   side: ['left|right|one|half', 'sol|sağ|tek|yarısı*'],
 
   // People and things
-  infant: [
-    'baby|babys|newborn*|infant*|neonate',
-    'bebek|bebeğ*|bebekte|bebiş*|yenidoğan*',
-  ],
+  infant: ['baby|babys|newborn*|infant*|neonate', 'bebek|bebeğ*|bebekte|bebiş*|yenidoğan*'],
   medicine: [
     'pill|pills|tablet*|meds|medicine*|medication*|painkillers|capsules|paracetamol|tylenol|acetaminophen|ibuprofen|aspirin*|insulin|xanax|opioid*|antidepressant*|drugs',
     'hap|hapı*|haplar*|ilaç*|ilacı*|parol*|kesici*|antidepresan*|uyuşturucu*',
