@@ -1,6 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
+import { configureApi } from '@/services/api/client';
 import { i18n } from '@/services/i18n';
+
+import { resetApiStubs, TEST_API_URL } from './api';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -23,4 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 
-beforeEach(() => i18n.changeLanguage('en'));
+beforeEach(async () => {
+  configureApi({ baseUrl: TEST_API_URL, getToken: () => 'token', onUnauthorized: jest.fn() });
+  resetApiStubs();
+  onlineManager.setOnline(true);
+  await i18n.changeLanguage('en');
+});

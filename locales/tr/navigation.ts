@@ -12,4 +12,10 @@ export const navigation: Translation<typeof english> = {
   Calendar: 'Takvim',
   CentreAccount: 'Profil',
   tabWithBadge: '{{label}}, {{count}} yeni',
+  sessionExpired: 'Oturumunuz sona erdi. Lütfen yeniden giriş yapın.',
+  crash: {
+    title: 'Bir sorun oluştu',
+    message: 'Kayıtlarınız ve gönderilmemiş mesajlarınız bu telefonda güvende.',
+    restart: 'Uygulamayı yeniden başlat',
+  },
 };

@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+
+import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
+
+/** Mounts what runs for a whole session, on any screen: event subscriptions, queues and sync. */
+export function AccountScope({ children }: PropsWithChildren) {
+  const stage = useSessionStage();
+  if (stage === 'signedOut' || stage === 'setup') return children;
+  const RoleScope = stage === 'patient' ? PatientScope : CentreScope;
+  return (
+    <SharedScope>
+      <RoleScope>{children}</RoleScope>
+    </SharedScope>
+  );
+}
+
+function SharedScope({ children }: PropsWithChildren) {
+  useCurrentUserSync();
+  return children;
+}
+
+function PatientScope({ children }: PropsWithChildren) {
+  return children;
+}
+
+function CentreScope({ children }: PropsWithChildren) {
+  return children;
+}
+
+/** Sheets and banners that can open over any screen of a signed-in user. */
+export function AccountOverlays() {
+  const stage = useSessionStage();
+  if (stage === 'signedOut' || stage === 'setup') return null;
+  return <></>;
+}
