@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from esen.errors import UnauthorizedError
 from esen.realtime.hub import FrameQueue, SocketHub
 from esen.routes.dependencies import RuntimeDep
-from esen.schemas.events import AuthFrame, ReadyEvent
+from esen.schemas.events import AuthFrame, PongEvent, ReadyEvent
 from esen.services.runtime import Runtime
 from esen.services.sessions import Caller, authenticate_token
 
@@ -45,6 +45,7 @@ async def _exchange_frames(socket: WebSocket, caller: Caller) -> None:
         try:
             while not sender.done():
                 await _receive_text(socket)
+                queue.put_nowait(PongEvent().model_dump_json())
         finally:
             sender.cancel()
 

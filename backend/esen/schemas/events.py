@@ -23,6 +23,16 @@ class ReadyEvent(Schema):
     type: Literal["ready"] = "ready"
 
 
+class PingFrame(Schema):
+    """Lets a client detect a dead connection: its WebSocket API does not expose protocol pings."""
+
+    type: Literal["ping"]
+
+
+class PongEvent(Schema):
+    type: Literal["pong"] = "pong"
+
+
 class RequestNewEvent(Schema):
     type: Literal["request.new"] = "request.new"
     request_id: UUID
@@ -62,6 +72,7 @@ class PushNewEvent(Schema):
 
 ServerEvent = Annotated[
     ReadyEvent
+    | PongEvent
     | RequestNewEvent
     | RequestStatusEvent
     | OfferNewEvent
@@ -69,4 +80,4 @@ ServerEvent = Annotated[
     | PushNewEvent,
     Field(discriminator="type"),
 ]
-ClientFrame = AuthFrame
+ClientFrame = Annotated[AuthFrame | PingFrame, Field(discriminator="type")]
