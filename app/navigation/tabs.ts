@@ -1,9 +1,13 @@
 import type { CentreTabName, PatientTabName, Tab } from '@/types/navigation';
 
+function ThreadsScreen() {
+  return null;
+}
+
 export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
-  Messages: { component: () => null },
+  Messages: { component: ThreadsScreen },
 };
 
 export const centreTabs: Partial<Record<CentreTabName, Tab>> = {
-  Messages: { component: () => null },
+  Messages: { component: ThreadsScreen },
 };
