@@ -49,7 +49,9 @@ function createEnvironment({
   wrapper: FeatureProviders = ({ children }) => children,
 }: RenderOptions) {
   const queryClient = createQueryClient(useConsentSheet.getState().open);
-  queryClient.setMutationDefaults([], { gcTime: Infinity });
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  // A garbage collection timer would keep Jest from exiting.
+  queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   const realtime = createFakeRealtime();
   /** Receives each action that leaves the rendered screen, such as `navigate` or `goBack`. */
   const onNavigate = jest.fn<void, [NavigationAction]>();
