@@ -32,6 +32,8 @@ class ErrorCode(StrEnum):
     OFFER_EXISTS = "offer_exists"
     OFFER_NOT_ACTIVE = "offer_not_active"
 
+    THREAD_BLOCKED = "thread_blocked"
+
 
 class EsenError(Exception):
     """An expected failure. `message` is technical and never contains health text."""

@@ -33,4 +33,6 @@ export const errors = {
   request_not_active: 'This request is no longer open.',
   offer_exists: 'Your centre already has an offer on this request. Withdraw it to send another.',
   offer_not_active: 'This offer has expired or been withdrawn.',
+
+  thread_blocked: 'This conversation is blocked.',
 } as const satisfies Record<ApiErrorCode, string>;

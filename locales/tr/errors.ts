@@ -35,4 +35,6 @@ export const errors: Translation<typeof english> = {
   request_not_active: 'Bu talep artık açık değil.',
   offer_exists: 'Merkezinizin bu talepte bir teklifi var. Yenisi için önce onu geri çekin.',
   offer_not_active: 'Bu teklifin süresi dolmuş ya da teklif geri çekilmiş.',
+
+  thread_blocked: 'Bu sohbet engellendi.',
 };
