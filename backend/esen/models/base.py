@@ -22,7 +22,7 @@ SQLModel.metadata.naming_convention = {
 class Table(SQLModel):
     """Base of every table. The table name is the class name in snake case."""
 
-    @declared_attr.directive  # type: ignore[arg-type]
+    @declared_attr.directive
     def __tablename__(cls) -> str:  # noqa: N805
         return re.sub(r"(?<!^)(?=[A-Z])", "_", cls.__name__).lower()
 

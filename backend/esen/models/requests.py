@@ -56,6 +56,10 @@ class QuoteRequest(Entity, table=True):
         default=RequestStatus.OPEN, sa_type=create_enum_type(RequestStatus)
     )
     expires_at: datetime
+    # Stored, so that a list needs no subquery. Written under the request's row lock.
+    centre_count: int = 0
+    offer_count: int = 0
+    attachment_count: int = 0
 
 
 class RequestTarget(Table, table=True):
@@ -67,6 +71,8 @@ class RequestTarget(Table, table=True):
     created_at: datetime = Field(default_factory=get_utc_now)
     # The centre may read the complaint and files until this instant.
     access_ends_at: datetime
+    # Not a foreign key: an offer is deleted only together with its request's targets.
+    latest_offer_id: UUID | None = None
     previewed_at: datetime | None = None
     seen_at: datetime | None = None
     # The centre's first offer or decline.

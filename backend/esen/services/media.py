@@ -39,7 +39,7 @@ def prepare_media(content: bytes) -> Media:
     try:
         return Media(AttachmentKind.IMAGE, "image/jpeg", ".jpg", _convert_to_jpeg(content))
     except UnidentifiedImageError:
-        return Media(AttachmentKind.AUDIO, "audio/mp4", ".m4a", content, _measure_audio(content))
+        return _prepare_audio(content)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(f"image has more than {MAX_IMAGE_PIXELS} pixels") from error
     except (OSError, ValueError, SyntaxError, EOFError) as error:
@@ -64,12 +64,19 @@ def _convert_to_jpeg(content: bytes) -> bytes:
     return output.getvalue()
 
 
-def _measure_audio(content: bytes) -> int:
+def _prepare_audio(content: bytes) -> Media:
+    is_wav = content.startswith(b"RIFF")
+    container_format, extension = ("wav", ".wav") if is_wav else ("mp4", ".m4a")
+    duration_sec = _measure_audio(content, container_format)
+    return Media(AttachmentKind.AUDIO, f"audio/{container_format}", extension, content, duration_sec)
+
+
+def _measure_audio(content: bytes, container_format: str) -> int:
     """Returns the seconds up to the last packet; the header's duration is not trusted."""
     try:
-        with av.open(io.BytesIO(content), mode="r", format="mp4") as container:
+        with av.open(io.BytesIO(content), mode="r", format=container_format) as container:
             if container.streams.video or len(container.streams.audio) != 1:
-                raise UnsupportedFileError("file is not an audio-only MP4 container")
+                raise UnsupportedFileError("file is not an audio-only container")
             packet_ends = (
                 float((packet.pts + (packet.duration or 0)) * packet.time_base)
                 for packet in container.demux(audio=0)
@@ -77,7 +84,7 @@ def _measure_audio(content: bytes) -> int:
             )
             seconds = max(packet_ends, default=0)
     except (av.FFmpegError, OSError) as error:
-        raise UnsupportedFileError("file is not a JPEG, PNG, WebP, HEIC, PDF or M4A") from error
+        raise UnsupportedFileError("file is not a supported image, PDF or audio") from error
     if seconds <= 0:
         raise UnsupportedFileError("audio has no samples")
     if seconds > MAX_AUDIO_SECONDS + AUDIO_TOLERANCE_SECONDS:
