@@ -12,11 +12,14 @@ from esen.realtime.hub import SocketHub
 from esen.realtime.listener import listen_for_broadcasts
 from esen.routes import (
     areas,
+    attachments,
     auth,
     health_records,
+    inbox,
     me,
     notifications,
     readiness,
+    requests,
     socket,
 )
 from esen.routes.body_limit import BodyLimitMiddleware
@@ -29,11 +32,14 @@ STARTUP_TIMEOUT_SECONDS = 15
 
 ROUTERS = (
     areas.router,
+    attachments.router,
     auth.router,
     health_records.router,
+    inbox.router,
     me.router,
     notifications.router,
     readiness.router,
+    requests.router,
     socket.router,
 )
 

@@ -5,8 +5,12 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from esen.jobs.leader import LeaderLock
+from esen.services.attachments import purge_unattached
 from esen.services.credential_cleanup import delete_expired_credentials
+from esen.services.file_deletion import delete_pending_files
 from esen.services.notification_emails import email_unread_notifications
+from esen.services.offers import expire_offers
+from esen.services.requests import expire_requests
 from esen.services.runtime import Runtime
 from esen.services.transaction import Transaction, open_transaction
 
@@ -15,6 +19,10 @@ Job = Callable[[Transaction], Awaitable[None]]
 # Each job is idempotent and runs in one transaction, in the leader process only.
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
+    delete_pending_files: timedelta(minutes=5),
+    expire_offers: timedelta(minutes=1),
+    expire_requests: timedelta(minutes=1),
+    purge_unattached: timedelta(minutes=10),
     email_unread_notifications: timedelta(minutes=1),
 }
 

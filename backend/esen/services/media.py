@@ -68,7 +68,9 @@ def _prepare_audio(content: bytes) -> Media:
     is_wav = content.startswith(b"RIFF")
     container_format, extension = ("wav", ".wav") if is_wav else ("mp4", ".m4a")
     duration_sec = _measure_audio(content, container_format)
-    return Media(AttachmentKind.AUDIO, f"audio/{container_format}", extension, content, duration_sec)
+    return Media(
+        AttachmentKind.AUDIO, f"audio/{container_format}", extension, content, duration_sec
+    )
 
 
 def _measure_audio(content: bytes, container_format: str) -> int:

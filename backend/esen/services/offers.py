@@ -52,7 +52,9 @@ async def send_offer(
     target.responded_at = target.responded_at or transaction.now
     transaction.publish(OfferNewEvent(request_id=request_id, offer_id=offer.id), request.patient_id)
     transaction.publish(RequestStatusEvent(request_id=request_id), request.patient_id, centre_id)
-    await notify_users(transaction, NotificationKind.REQUEST_OFFERED, request_id, request.patient_id)
+    await notify_users(
+        transaction, NotificationKind.REQUEST_OFFERED, request_id, request.patient_id
+    )
 
 
 async def decline_request(transaction: Transaction, centre_id: UUID, request_id: UUID) -> None:
@@ -124,7 +126,9 @@ async def accept_offer(transaction: Transaction, patient_id: UUID, offer_id: UUI
     offer.status = OfferStatus.ACCEPTED
     request.status = RequestStatus.ACCEPTED
     await expire_active_offers(transaction, request.id)
-    await end_centre_access(transaction, request.id, col(RequestTarget.centre_id) != offer.centre_id)
+    await end_centre_access(
+        transaction, request.id, col(RequestTarget.centre_id) != offer.centre_id
+    )
     await extend_accepted_access(transaction, offer_id, transaction.now)
     transaction.publish(RequestStatusEvent(request_id=request.id), patient_id, offer.centre_id)
     await notify_users(transaction, NotificationKind.REQUEST_ACCEPTED, request.id, offer.centre_id)

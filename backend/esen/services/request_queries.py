@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, distinct, exists, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, exists, func, select
 from sqlmodel import col
 
 from esen.clock import get_utc_now
