@@ -4,4 +4,8 @@ import type { device as english } from '../en/device';
 
 export const device: Translation<typeof english> = {
   confirm: 'Tamam',
+  taken: 'Aldım',
+  skipped: 'Atla',
+  remindersChannel: 'Hatırlatıcılar',
+  updatesChannel: 'Teklifler, randevular ve mesajlar',
 };
