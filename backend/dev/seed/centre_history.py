@@ -85,6 +85,8 @@ class CentreHistory:
             ends_at=starts_at + timedelta(minutes=service.duration_min),
             status=AppointmentStatus.COMPLETED,
             created_at=starts_at - timedelta(days=5),
+            confirmed_at=starts_at - timedelta(days=4),
+            closed_at=starts_at + timedelta(minutes=service.duration_min),
         )
 
     def _build_review(self, visit: Appointment, rating: int, index: int) -> Review:

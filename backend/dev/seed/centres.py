@@ -6,7 +6,7 @@ from dev.seed.accounts import STAFF_EMAILS
 from dev.seed.centre_data import CATALOGUE, PEOPLE, CentreRecord, read_centre_records
 from dev.seed.centre_history import CentreHistory
 from esen.models.centres import Centre, Service, Staff
-from esen.services.ratings import recompute_rating
+from esen.services.ratings import recompute_centre_rating
 from esen.services.transaction import Transaction
 
 PAST_PATIENT_COUNT = 150
@@ -50,7 +50,7 @@ async def seed_centres(transaction: Transaction) -> None:
         history = CentreHistory(transaction, record, services, patients, random)
         await history.seed_reviews()
         await history.seed_answered_requests()
-        await recompute_rating(transaction, centre.id)
+        await recompute_centre_rating(transaction, centre.id)
 
 
 def _choose_name(random: Random) -> str:

@@ -1,13 +1,16 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Date, Text
+from sqlalchemy import CheckConstraint, Date, Index, Integer, String, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
 from esen.models.base import Entity, create_enum_type
+
+TURKISH_TEXT: Any = String(collation="tr-x-icu")
 
 
 class Currency(StrEnum):
@@ -19,10 +22,23 @@ class Currency(StrEnum):
 class Centre(Entity, table=True):
     __table_args__ = (
         CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", "coordinates"),
+        # One index for each order and each filter of `services/centre_search.py`.
+        Index("ix_centre_rank", text("rank_by_rating(rating_avg, review_count)"), "id"),
+        Index(
+            "ix_centre_city_rank", "city", text("rank_by_rating(rating_avg, review_count)"), "id"
+        ),
+        Index("ix_centre_position", text("to_earth_position(lat, lng)"), postgresql_using="gist"),
+        Index(None, "area_ids", postgresql_using="gin"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     name: str
-    city: str
+    city: str = Field(sa_type=TURKISH_TEXT)
     district: str = ""
     address: str
     lat: float
@@ -35,7 +51,11 @@ class Centre(Entity, table=True):
     closed_dates: list[date] = Field(default_factory=list, sa_type=ARRAY(Date))
     rating_avg: float | None = None
     review_count: int = 0
+    # The number of reviews with 1 to 5 stars.
+    rating_counts: list[int] = Field(default_factory=lambda: [0] * 5, sa_type=ARRAY(Integer))
     suspended_at: datetime | None = None
+    # The folded name, location, area names and service names. Triggers keep it current.
+    search_text: str = ""
 
 
 class Service(Entity, table=True):
@@ -61,3 +81,12 @@ class Staff(Entity, table=True):
     full_name: str
     title: str
     specialty: str
+
+
+class CentrePhoto(Entity, table=True):
+    """A public photo. The one with the lowest `position` is the cover."""
+
+    # No cascade: deleting a row must also schedule the deletion of its stored file.
+    centre_id: UUID = Field(foreign_key="centre.id", index=True)
+    position: int
+    storage_key: str
