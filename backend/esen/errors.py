@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     LINK_EXPIRED = "link_expired"
 
     CENTRE_UNAVAILABLE = "centre_unavailable"
+    CENTRE_LIMIT_REACHED = "centre_limit_reached"
     TOO_MANY_REQUESTS_ACTIVE = "too_many_requests_active"
     TOO_MANY_CENTRES = "too_many_centres"
     REQUEST_NOT_ACTIVE = "request_not_active"

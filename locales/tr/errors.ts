@@ -30,6 +30,7 @@ export const errors: Translation<typeof english> = {
   link_expired: 'Dosya bağlantısının süresi doldu. Lütfen yeniden açın.',
 
   centre_unavailable: 'Bu merkez şu anda hizmet vermiyor.',
+  centre_limit_reached: 'Profilinize bunlardan daha fazlası eklenemiyor.',
   too_many_requests_active: 'Zaten 10 açık talebiniz var. Yenisini göndermek için birini kapatın.',
   too_many_centres: 'Bir talep en fazla 10 merkeze gönderilebilir.',
   request_not_active: 'Bu talep artık açık değil.',

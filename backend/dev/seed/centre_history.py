@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
+from itertools import count
 from random import Random
 from uuid import uuid4
 
@@ -42,9 +43,7 @@ class CentreHistory:
         visits = [self._build_visit(day) for day in visit_days]
         await self.transaction.insert(*visits)
         ratings = self._distribute_ratings()
-        await self.transaction.insert(
-            *(self._build_review(visit, ratings[index], index) for index, visit in enumerate(visits))
-        )
+        await self.transaction.insert(*map(self._build_review, visits, ratings, count()))
 
     async def seed_answered_requests(self) -> None:
         if not self.record.reply_minutes:

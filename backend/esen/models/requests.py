@@ -63,7 +63,10 @@ class QuoteRequest(Entity, table=True):
 
 
 class RequestTarget(Table, table=True):
-    __table_args__ = (Index(None, "centre_id", "access_ends_at", "request_id"),)
+    __table_args__ = (
+        Index(None, "centre_id", "access_ends_at", "request_id"),
+        Index(None, "centre_id", "responded_at"),
+    )
 
     request_id: UUID = Field(foreign_key="quote_request.id", ondelete="CASCADE", primary_key=True)
     centre_id: UUID = Field(foreign_key="centre.id", primary_key=True)

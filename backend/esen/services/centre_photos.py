@@ -4,13 +4,14 @@ import asyncio
 import hashlib
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 
 from esen.errors import NotFoundError, UnsupportedFileError
-from esen.models.attachments import AttachmentKind, PendingFileDeletion
+from esen.models.attachments import AttachmentKind
 from esen.models.centres import Centre, CentrePhoto
 from esen.services.centre_editing import get_own_row, lock_centre, require_capacity
+from esen.services.file_deletion import schedule_file_deletion
 from esen.services.media import prepare_media
 from esen.services.runtime import Runtime
 from esen.services.transaction import Transaction
@@ -30,7 +31,7 @@ async def read_photo(runtime: Runtime, photo_id: UUID) -> bytes:
     photo = await runtime.database.fetch_one(PUBLIC_STORAGE_KEY, photo_id=photo_id)
     if photo is None:
         raise NotFoundError(f"CentrePhoto {photo_id} not found")
-    return await runtime.gateways.files.read(photo["storage_key"])
+    return await runtime.gateways.file_storage.read(photo["storage_key"])
 
 
 async def add_photo(transaction: Transaction, centre_id: UUID, content: bytes) -> None:
@@ -47,7 +48,7 @@ async def add_photo(transaction: Transaction, centre_id: UUID, content: bytes) -
     photo = CentrePhoto(
         id=photo_id, centre_id=centre_id, position=last_position + 1, storage_key=uuid4().hex
     )
-    await transaction.runtime.gateways.files.write(photo.storage_key, media.content)
+    await transaction.runtime.gateways.file_storage.write(photo.storage_key, media.content)
     await transaction.insert(photo)
 
 
@@ -62,7 +63,7 @@ async def delete_photo(transaction: Transaction, centre_id: UUID, photo_id: UUID
     await lock_centre(transaction, centre_id)
     photo = await get_own_row(transaction, centre_id, CentrePhoto, photo_id)
     await transaction.session.delete(photo)
-    await transaction.insert(PendingFileDeletion(storage_key=photo.storage_key))
+    await schedule_file_deletion(transaction, [photo.storage_key])
 
 
 async def _get_position_range(transaction: Transaction, centre_id: UUID) -> tuple[int, int]:

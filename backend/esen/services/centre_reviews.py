@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import Date, bindparam, cast, func
 from sqlmodel import col
 
-from esen.errors import ConflictError, ErrorCode, NotFoundError
+from esen.errors import ConflictError, NotFoundError
 from esen.gateways.database import Queryable
 from esen.models.centres import Centre
 from esen.models.reviews import Review
@@ -43,4 +43,4 @@ async def reply_to_review(
     if review.reply is None:
         review.reply, review.replied_at = text, transaction.now
     elif review.reply != text:
-        raise ConflictError(f"Review {review_id} already has a reply", ErrorCode.REPLY_EXISTS)
+        raise ConflictError(f"Review {review_id} already has a reply")

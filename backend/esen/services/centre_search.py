@@ -23,8 +23,6 @@ from esen.services.centre_listing import IS_LISTED
 from esen.services.queries import ColumnSelect, PagedQuery, PageRequest, select_fields
 
 MAX_QUERY_WORDS = 6
-# Ratings are shown with one decimal, so a mean of 4.46 passes the filter 4.5.
-RATING_ROUNDING = 0.05
 OTHER_CITIES_CURSOR_PREFIX = "other."
 
 RankKey = Annotated[int, Field(gt=-(2**63), le=0)]
@@ -40,7 +38,7 @@ USER_CITY = select(col(User.city)).where(col(User.id) == bindparam("user_id"))
 FILTERS = {
     "area_ids": col(Centre.area_ids).bool_op("@>")(bindparam("area_ids", type_=ARRAY(Text))),
     "city": col(Centre.city) == bindparam("city", type_=Text),
-    # `rating_avg >= min_rating`, written as a range of the rank index.
+    # A range of the rank index. Ratings compare as shown, so a mean of 4.46 passes 4.5.
     "min_rating": func.rank_by_rating(bindparam("min_rating", type_=Float), 0) >= RANK,
 } | {
     f"word_{index}": col(Centre.search_text).like(bindparam(f"word_{index}"))
@@ -100,7 +98,7 @@ def _get_filter_parameters(search: CentreSearch, word_patterns: list[str]) -> di
     parameters = {
         "area_ids": search.area_id and [search.area_id],
         "city": search.city,
-        "min_rating": search.min_rating and search.min_rating - RATING_ROUNDING,
+        "min_rating": search.min_rating,
     } | {f"word_{index}": pattern for index, pattern in enumerate(word_patterns)}
     return {name: value for name, value in parameters.items() if value}
 
