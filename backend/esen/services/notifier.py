@@ -22,7 +22,9 @@ async def notify_users(
     )
     push = transaction.runtime.gateways.push
     for user in users:
-        notification = Notification(user_id=user["id"], kind=kind, target_id=target_id)
+        notification = Notification(
+            user_id=user["id"], kind=kind, target_id=target_id, created_at=transaction.now
+        )
         transaction.session.add(notification)
         if user["marketplace_notifications_enabled"]:
             title, body = NOTIFICATION_TEXTS[kind][user["language"]]

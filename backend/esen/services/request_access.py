@@ -91,5 +91,11 @@ def record_access(
     transaction: Transaction, kind: AccessKind, centre_id: UUID, patient_id: UUID, request_id: UUID
 ) -> None:
     transaction.session.add(
-        AccessLogEntry(kind=kind, centre_id=centre_id, patient_id=patient_id, request_id=request_id)
+        AccessLogEntry(
+            kind=kind,
+            centre_id=centre_id,
+            patient_id=patient_id,
+            request_id=request_id,
+            created_at=transaction.now,
+        )
     )

@@ -170,8 +170,13 @@ async def _add_targets(
             fields={f"centreIds.{centre_id}": "unavailable" for centre_id in unavailable_ids},
         )
     transaction.session.add_all(
-        RequestTarget(request_id=request.id, centre_id=id_, access_ends_at=request.expires_at)
-        for id_ in centre_ids
+        RequestTarget(
+            request_id=request.id,
+            centre_id=centre_id,
+            created_at=transaction.now,
+            access_ends_at=request.expires_at,
+        )
+        for centre_id in centre_ids
     )
     transaction.publish(RequestNewEvent(request_id=request.id), *centre_ids)
     transaction.publish(RequestStatusEvent(request_id=request.id), request.patient_id)
