@@ -3,6 +3,7 @@ from sqlmodel import select
 from dev.seed.accounts import seed_patient_logins
 from dev.seed.centres import seed_centres
 from dev.seed.health_records import seed_health_records
+from dev.seed.requests import seed_requests
 from esen.models.users import User
 from esen.services.runtime import Runtime
 from esen.services.transaction import open_transaction
@@ -11,6 +12,7 @@ from esen.services.transaction import open_transaction
 SEED_STEPS = (
     seed_patient_logins,
     seed_centres,
+    seed_requests,
     seed_health_records,
 )
 
