@@ -1,5 +1,8 @@
 import type { PropsWithChildren } from 'react';
 
+import { NotificationOverlay } from '@/app/shared/notifications/NotificationOverlay';
+import { ConsentSheet } from '@/components/consent/ConsentSheet';
+import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
 import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
 
 /** Mounts what runs for a whole session, on any screen: event subscriptions, queues and sync. */
@@ -16,6 +19,7 @@ export function AccountScope({ children }: PropsWithChildren) {
 
 function SharedScope({ children }: PropsWithChildren) {
   useCurrentUserSync();
+  useDeviceRegistration();
   return children;
 }
 
@@ -31,5 +35,10 @@ function CentreScope({ children }: PropsWithChildren) {
 export function AccountOverlays() {
   const stage = useSessionStage();
   if (stage === 'signedOut' || stage === 'setup') return null;
-  return <></>;
+  return (
+    <>
+      <ConsentSheet />
+      <NotificationOverlay />
+    </>
+  );
 }

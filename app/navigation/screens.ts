@@ -1,18 +1,18 @@
+import { setupScreens, signInScreens } from '@/app/auth/routes';
+import { notificationScreens } from '@/app/shared/notifications/routes';
 import type { Screens } from '@/types/navigation';
 import type { SessionStage } from '@/types/session';
 
 import { CentreTabs, PatientTabs } from './TabNavigators';
 
-const sharedScreens: Screens = {};
+const sharedScreens: Screens = {
+  ...notificationScreens,
+};
 
 /** The routes that exist in each stage of a session. The first one is where the stage opens. */
 export const screensByStage: Record<SessionStage, Screens> = {
-  signedOut: {
-    PatientTabs,
-  },
-  setup: {
-    PatientTabs,
-  },
+  signedOut: signInScreens,
+  setup: setupScreens,
   patient: {
     PatientTabs,
     ...sharedScreens,

@@ -6,7 +6,7 @@ import { BottomSheet, ListRow, SearchField, Text, type SheetProps } from '@/comp
 import { findProvince, searchProvinces } from '@/utils/cities';
 
 const minCityLength = 2;
-const maxCityLength = 60;
+const maxCityLength = 80;
 
 interface CitySheetProps extends SheetProps {
   value: string;

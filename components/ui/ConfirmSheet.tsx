@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
 interface ConfirmSheetProps extends SheetProps, PropsWithChildren {
@@ -13,6 +14,8 @@ interface ConfirmSheetProps extends SheetProps, PropsWithChildren {
   destructive?: boolean;
   loading?: boolean;
   confirmDisabled?: boolean;
+  /** The failure of the confirmed action. */
+  error?: unknown;
   /** The caller closes the sheet, so that a failed action can leave it open. */
   onConfirm: () => void;
 }
@@ -24,6 +27,7 @@ export function ConfirmSheet({
   destructive,
   loading,
   confirmDisabled,
+  error,
   onConfirm,
   children,
   ...sheetProps
@@ -31,6 +35,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const footer = (
     <>
+      <ErrorNotice error={error} />
       <Button
         label={confirmLabel}
         variant={destructive ? 'destructive' : 'primary'}

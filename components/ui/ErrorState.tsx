@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { isAccessDenied } from '@/services/api/errors';
 
 import { EmptyState } from './EmptyState';
 
@@ -11,18 +13,42 @@ interface ErrorStateProps {
 }
 
 /** A failed load with its cause, or a load that waits for the network. */
-export function ErrorState({ onRetry, compact }: ErrorStateProps) {
+export function ErrorState({ error, onRetry, compact }: ErrorStateProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  if (!useIsOnline()) {
+    return (
+      <EmptyState
+        compact={compact}
+        tone="warning"
+        icon="cloud-offline-outline"
+        secondaryIcon="wifi"
+        title={t('offlineTitle')}
+        message={t('offlineMessage')}
+      />
+    );
+  }
+  if (isAccessDenied(error)) {
+    return (
+      <EmptyState
+        compact={compact}
+        tone="violet"
+        icon="lock-closed-outline"
+        secondaryIcon="document-text-outline"
+        title={t('unavailableTitle')}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
   return (
     <EmptyState
       compact={compact}
-      tone={isOnline ? 'error' : 'warning'}
-      icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      tone="error"
+      icon="alert-circle-outline"
       secondaryIcon="refresh"
-      title={t(isOnline ? 'loadFailed' : 'offlineTitle')}
-      message={isOnline ? t('refreshFailed') : t('offlineMessage')}
-      action={isOnline ? { label: t('retry'), icon: 'refresh', onPress: onRetry } : undefined}
+      title={t('loadFailed')}
+      message={getErrorMessage(error)}
+      action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

@@ -1,6 +1,9 @@
+export { auth } from './auth';
 export { cities } from './cities';
 export { common } from './common';
+export { consent } from './consent';
 export { device } from './device';
 export { emergency } from './emergency';
-export { navigation } from './navigation';
 export { errors } from './errors';
+export { navigation } from './navigation';
+export { notifications } from './notifications';

@@ -8,6 +8,8 @@ interface Page<Item> {
 /** Spread into `useInfiniteQuery` after a generated `...InfiniteOptions()`. */
 export const cursorPagination = {
   initialPageParam: {},
+  // The generated options declare `select` with unresolved generics, which would untype `data`.
+  select: undefined,
   getNextPageParam: (page: Page<unknown>) => page.nextCursor,
 };
 

@@ -1,0 +1,10 @@
+export const notifications = {
+  title: 'Notifications',
+  bellUnread: 'Notifications, {{count}} unread',
+  unread: 'Unread',
+  markAllRead: 'Mark all as read',
+  dismiss: 'Dismiss notification',
+  emptyTitle: 'Nothing new yet',
+  emptyPatient: 'Offers, appointment updates and messages from centres will appear here.',
+  emptyStaff: 'New requests, bookings, messages and reviews will appear here.',
+} as const;
