@@ -17,6 +17,7 @@ from esen.routes import (
     centres,
     health_records,
     inbox,
+    matching,
     me,
     notifications,
     own_centre,
@@ -39,6 +40,7 @@ ROUTERS = (
     centres.router,
     health_records.router,
     inbox.router,
+    matching.router,
     me.router,
     notifications.router,
     own_centre.router,
@@ -73,6 +75,7 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(listen_for_broadcasts(runtime.settings.database_url, hub))
     try:
         await asyncio.wait_for(hub.is_listening.wait(), STARTUP_TIMEOUT_SECONDS)
+        runtime.run_in_background(runtime.gateways.matcher.prepare)
         async with run_scheduler(runtime):
             yield
     finally:

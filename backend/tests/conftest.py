@@ -1,4 +1,5 @@
 import os
+from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -10,6 +11,7 @@ from sqlmodel import Session
 
 from dev.application import create_dev_gateways
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.keyword_matcher import KeywordMatcher
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
 from esen.models.areas import TreatmentArea
 from esen.models.base import Table
@@ -35,7 +37,8 @@ def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def session_server(settings):
-    with run_server(settings, create_dev_gateways(settings)) as server:
+    gateways = replace(create_dev_gateways(settings), matcher=KeywordMatcher())
+    with run_server(settings, gateways) as server:
         server.run(migrate_database(server.runtime))
         yield server
 

@@ -4,6 +4,7 @@ from esen.config import Settings
 from esen.gateways.database import Database
 from esen.gateways.file_storage import FileStorage
 from esen.gateways.mail import Mailer, SmtpMailer
+from esen.gateways.matcher import ClassifierMatcher, Matcher
 from esen.gateways.push import PushGateway, SocketPushGateway
 from esen.security.encryption import KeyRing
 
@@ -13,6 +14,7 @@ class Gateways:
     database: Database
     file_storage: FileStorage
     mailer: Mailer
+    matcher: Matcher
     push: PushGateway
 
 
@@ -23,5 +25,6 @@ def create_gateways(settings: Settings) -> Gateways:
         database=database,
         file_storage=FileStorage(settings.file_storage_url, key_ring),
         mailer=SmtpMailer(settings),
+        matcher=ClassifierMatcher(database),
         push=SocketPushGateway(database),
     )

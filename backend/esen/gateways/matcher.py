@@ -1,0 +1,79 @@
+import asyncio
+from collections.abc import Iterable
+from typing import TYPE_CHECKING, Protocol
+
+from sqlalchemy import literal_column, select
+from sqlmodel import col
+
+from esen.gateways.classifier.area_match import AreaMatch
+from esen.gateways.database import Database, Row
+from esen.models.areas import TreatmentArea
+
+if TYPE_CHECKING:
+    from esen.gateways.classifier.model import AreaClassifier
+
+AREA_IDS = select(col(TreatmentArea.id)).order_by(col(TreatmentArea.id))
+# PostgreSQL changes `xmin` on every write to a row, so an edit in plain SQL is detected too.
+AREA_VERSIONS = AREA_IDS.add_columns(literal_column("xmin::text").label("version"))
+AREA_TEXTS = AREA_IDS.add_columns(
+    col(TreatmentArea.name_tr),
+    col(TreatmentArea.name_en),
+    col(TreatmentArea.terms),
+    col(TreatmentArea.examples),
+)
+
+
+class Matcher(Protocol):
+    async def prepare(self) -> None:
+        """Does slow set-up ahead of the first `match` call."""
+
+    async def match(self, text: str) -> list[AreaMatch]:
+        """Returns the areas that fit `text`, best first, or none for off-topic text."""
+
+
+class ClassifierMatcher:
+    """Trains on the `treatment_area` rows, and trains again after any of them changes.
+
+    Each call compares row versions, so processes need no signal from each other.
+    """
+
+    def __init__(self, database: Database) -> None:
+        self._database = database
+        self._area_versions: list[Row] | None = None
+        self._training: asyncio.Task[AreaClassifier] | None = None
+
+    async def prepare(self) -> None:
+        await self._get_classifier()
+
+    async def match(self, text: str) -> list[AreaMatch]:
+        classifier = await self._get_classifier()
+        return await asyncio.to_thread(classifier.classify, text)
+
+    async def _get_classifier(self) -> "AreaClassifier":
+        area_versions = await self._database.fetch_all(AREA_VERSIONS)
+        if self._training is None or area_versions != self._area_versions:
+            self._area_versions = area_versions
+            self._training = asyncio.create_task(self._train())
+        # Concurrent callers share one training run, which outlives a caller's timeout.
+        return await asyncio.shield(self._training)
+
+    async def _train(self) -> "AreaClassifier":
+        try:
+            area_rows = await self._database.fetch_all(AREA_TEXTS)
+            return await asyncio.to_thread(train_classifier, area_rows)
+        except Exception:
+            # The next call starts a new run.
+            self._training = None
+            raise
+
+
+def train_classifier(area_rows: Iterable[Row]) -> "AreaClassifier":
+    # Importing scikit-learn takes about a second, which start-up and the CLI should not wait for.
+    from esen.gateways.classifier.model import AreaClassifier
+
+    return AreaClassifier(
+        {
+            row["id"]: [row["name_tr"], row["name_en"], *row["terms"], *row["examples"]]
+            for row in area_rows
+        }
+    )

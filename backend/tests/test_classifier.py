@@ -1,0 +1,130 @@
+"""The real classifier through HTTP, on a second server that shares the database."""
+
+import re
+import unicodedata
+
+import pytest
+from sqlalchemy import delete, text
+from sqlmodel import col
+
+from dev.application import create_dev_gateways
+from esen.models.areas import TreatmentArea
+from tests.support.server import run_server
+
+SPEECH_COMPLAINT = "My nephew stutters and has a lisp as well"
+
+
+@pytest.fixture(scope="module")
+def classifier_server(settings, session_server):
+    with run_server(settings, create_dev_gateways(settings)) as server:
+        yield server
+
+
+@pytest.fixture
+def match(classifier_server, patient):
+    client = classifier_server.create_client(patient.token)
+
+    def post_match(complaint):
+        return client.post("/match", json={"text": complaint}).raise_for_status().json()
+
+    return post_match
+
+
+@pytest.fixture
+def speech_area(factory, db):
+    yield factory.save(
+        TreatmentArea(
+            id="speech",
+            position=99,
+            name_tr="Konuşma Terapisi",
+            name_en="Speech therapy",
+            terms=["stutter", "lisp", "kekemelik"],
+        )
+    )
+    db.exec(delete(TreatmentArea).where(col(TreatmentArea.id) == "speech"))
+
+
+def get_area_ids(suggestions):
+    return [suggestion["areaId"] for suggestion in suggestions]
+
+
+def get_quotes(suggestion):
+    return re.findall("“(.+?)”", suggestion["reason"])
+
+
+@pytest.mark.parametrize(
+    "complaint",
+    [
+        "Azı dişimde çürük var, dolgu lazım",
+        "AZI DİŞİMDE ÇÜRÜK VAR, DOLGU LAZIM",
+        "azi disimde curuk var dolgu lazim",
+        unicodedata.normalize("NFD", "Azı dişimde çürük var, dolgu lazım"),
+        "I have a cavity in my molar and need a filling",
+        "terible toothake and bleding gums",
+    ],
+)
+def test_clear_complaint_gets_one_area_however_it_is_typed(match, complaint):
+    assert get_area_ids(match(complaint)) == ["dental"]
+
+
+def test_complaint_about_two_areas_gets_both(match):
+    assert set(get_area_ids(match("I have both eczema and migraine"))) == {
+        "dermatology",
+        "neurology",
+    }
+
+
+def test_at_most_three_areas_are_returned(match):
+    assert len(match("eczema, migraine, asthma, cataract, gallstones, tinnitus")) == 3
+
+
+@pytest.mark.parametrize(
+    "complaint",
+    [
+        "Which football team won the league last season?",
+        "Buzdolabım bozuldu, tamirci arıyorum",
+        "qzxv wjkq zzzz xqqj vvvv kkkk",
+        "12345 67890 12345 67890",
+        "🙂" * 20,
+    ],
+)
+def test_off_topic_text_gets_no_area(match, complaint):
+    assert match(complaint) == []
+
+
+def test_reason_quotes_the_words_as_they_were_typed(match):
+    [suggestion] = match("Merhaba, iki haftadır KULAĞIM ÇINLIYOR, ne yapmalıyım?")
+    assert get_quotes(suggestion) == ["KULAĞIM ÇINLIYOR"]
+
+
+def test_each_reason_quotes_the_words_for_its_own_area(match):
+    suggestions = match("I have both eczema and migraine")
+    assert {item["areaId"]: get_quotes(item) for item in suggestions} == {
+        "dermatology": ["eczema"],
+        "neurology": ["migraine"],
+    }
+
+
+def test_reason_stays_short_for_a_very_long_word(match):
+    [suggestion] = match("I have " + "toothache" * 100)
+    assert len(suggestion["reason"]) < 100
+
+
+def test_added_area_is_matched_without_a_restart(match, request):
+    match(SPEECH_COMPLAINT)
+    request.getfixturevalue("speech_area")
+    assert get_area_ids(match(SPEECH_COMPLAINT))[0] == "speech"
+
+
+def test_term_added_in_plain_sql_is_matched_without_a_restart(match, speech_area, db):
+    complaint = "I have been told it is dysarthria"
+    assert "speech" not in get_area_ids(match(complaint))
+    db.exec(text("UPDATE treatment_area SET terms = terms || '{dysarthria}' WHERE id = 'speech'"))
+    assert get_area_ids(match(complaint))[0] == "speech"
+
+
+def test_removed_area_is_no_longer_matched(match, speech_area, db):
+    assert "speech" in get_area_ids(match(SPEECH_COMPLAINT))
+    db.delete(speech_area)
+    db.commit()
+    assert "speech" not in get_area_ids(match(SPEECH_COMPLAINT))
