@@ -22,8 +22,10 @@ from esen.routes import (
     notifications,
     own_centre,
     readiness,
+    reports,
     requests,
     socket,
+    threads,
 )
 from esen.routes.body_limit import BodyLimitMiddleware
 from esen.routes.error_handlers import register_error_handlers
@@ -46,7 +48,9 @@ ROUTERS = (
     own_centre.router,
     readiness.router,
     requests.router,
+    reports.router,
     socket.router,
+    threads.router,
 )
 
 

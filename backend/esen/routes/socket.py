@@ -5,9 +5,10 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from esen.errors import UnauthorizedError
-from esen.realtime.hub import FrameQueue, SocketHub
+from esen.realtime.hub import MAX_QUEUED_FRAMES, FrameQueue, SocketHub
 from esen.routes.dependencies import RuntimeDep
-from esen.schemas.events import AuthFrame, PongEvent, ReadyEvent
+from esen.routes.socket_frames import answer_frame
+from esen.schemas.events import AuthFrame, ReadyEvent
 from esen.services.runtime import Runtime
 from esen.services.sessions import Caller, authenticate_token
 
@@ -22,30 +23,32 @@ async def serve_socket(socket: WebSocket, runtime: RuntimeDep) -> None:
     await socket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            caller = await _authenticate_socket(socket, runtime)
+            token = await _receive_token(socket)
+            caller = await authenticate_token(runtime, token)
         except UnauthorizedError:
             await socket.close(CLOSE_UNAUTHORIZED)
         except (TimeoutError, ValidationError):
             await socket.close(status.WS_1008_POLICY_VIOLATION)
         else:
-            await _exchange_frames(socket, caller)
+            await _exchange_frames(socket, runtime, caller, token)
 
 
-async def _authenticate_socket(socket: WebSocket, runtime: Runtime) -> Caller:
+async def _receive_token(socket: WebSocket) -> str:
     text = await asyncio.wait_for(_receive_text(socket), AUTH_TIMEOUT_SECONDS)
-    return await authenticate_token(runtime, AuthFrame.model_validate_json(text).token)
+    return AuthFrame.model_validate_json(text).token
 
 
-async def _exchange_frames(socket: WebSocket, caller: Caller) -> None:
+async def _exchange_frames(socket: WebSocket, runtime: Runtime, caller: Caller, token: str) -> None:
     hub: SocketHub = socket.app.state.hub
     recipient_ids = [id_ for id_ in (caller.session_id, caller.id, caller.centre_id) if id_]
     with hub.subscribe(recipient_ids) as queue:
         queue.put_nowait(ReadyEvent().model_dump_json() if hub.is_listening.is_set() else None)
         sender = asyncio.create_task(_send_frames(socket, queue))
         try:
-            while not sender.done():
-                await _receive_text(socket)
-                queue.put_nowait(PongEvent().model_dump_json())
+            # One frame at a time, so that a socket's messages are stored in the order sent.
+            while not sender.done() and queue.qsize() < MAX_QUEUED_FRAMES:
+                answer = await answer_frame(runtime, token, await _receive_text(socket))
+                queue.put_nowait(answer.model_dump_json())
         finally:
             sender.cancel()
 

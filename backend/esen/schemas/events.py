@@ -5,9 +5,11 @@ from uuid import UUID
 
 from pydantic import Field
 
+from esen.errors import ErrorCode
 from esen.models.appointments import AppointmentStatus
 from esen.models.notifications import NotificationKind
 from esen.schemas.base import Schema
+from esen.schemas.messages import MessageCreation, ThreadMessage
 
 
 class AuthFrame(Schema):
@@ -57,6 +59,46 @@ class AppointmentStatusEvent(Schema):
     status: AppointmentStatus
 
 
+class MessageSendFrame(MessageCreation):
+    type: Literal["message.send"]
+    thread_id: UUID
+
+
+class MessageAckEvent(Schema):
+    """The answer to `MessageSendFrame`. It goes to the sending socket and is never published."""
+
+    type: Literal["message.ack"] = "message.ack"
+    client_id: UUID
+    message: ThreadMessage
+
+
+class FrameErrorEvent(Schema):
+    """The answer to a rejected frame, with the code that REST would give."""
+
+    type: Literal["error"] = "error"
+    client_id: UUID | None
+    code: ErrorCode
+    message: str
+
+
+class MessageNewEvent(Schema):
+    type: Literal["message.new"] = "message.new"
+    thread_id: UUID
+    message_id: UUID
+
+
+class MessageReadEvent(Schema):
+    type: Literal["message.read"] = "message.read"
+    thread_id: UUID
+
+
+class ThreadStatusEvent(Schema):
+    """The thread was blocked or unblocked."""
+
+    type: Literal["thread.status"] = "thread.status"
+    thread_id: UUID
+
+
 class NotificationLink(Schema):
     notification_id: UUID
     kind: NotificationKind
@@ -77,7 +119,12 @@ ServerEvent = Annotated[
     | RequestStatusEvent
     | OfferNewEvent
     | AppointmentStatusEvent
+    | MessageAckEvent
+    | FrameErrorEvent
+    | MessageNewEvent
+    | MessageReadEvent
+    | ThreadStatusEvent
     | PushNewEvent,
     Field(discriminator="type"),
 ]
-ClientFrame = Annotated[AuthFrame | PingFrame, Field(discriminator="type")]
+ClientFrame = Annotated[AuthFrame | PingFrame | MessageSendFrame, Field(discriminator="type")]

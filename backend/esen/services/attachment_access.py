@@ -2,21 +2,24 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 from sqlmodel import col
 
 from esen.errors import NotFoundError
 from esen.gateways.database import Row
 from esen.models.attachments import Attachment
+from esen.models.messages import Message
 from esen.models.requests import AccessKind, RequestTarget
 from esen.security.signed_links import read_signed_attachment_id, sign_attachment_id
 from esen.services.request_access import HAS_ACCESS, IS_OWN_TARGET, record_access
 from esen.services.runtime import Runtime
 from esen.services.sessions import Caller
+from esen.services.thread_access import IS_MESSAGE_VISIBLE
 from esen.services.transaction import Transaction
 
 IS_VISIBLE = or_(
-    col(Attachment.owner_id) == bindparam("user_id"),
+    and_(col(Attachment.owner_id) == bindparam("user_id"), col(Attachment.message_id).is_(None)),
+    exists().where(col(Message.id) == Attachment.message_id, IS_MESSAGE_VISIBLE),
     exists().where(
         col(RequestTarget.request_id) == Attachment.request_id, IS_OWN_TARGET, HAS_ACCESS
     ),
