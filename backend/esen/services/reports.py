@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -15,7 +15,7 @@ from esen.services.transaction import Transaction
 
 REPORTS_PER_HOUR = 30
 
-TARGET_ID = bindparam("target_id")
+TARGET_ID = bindparam("target_id", type_=Uuid())
 VISIBLE_TARGETS = {
     ReportTargetKind.MESSAGE: select(col(Message.id)).where(
         col(Message.id) == TARGET_ID, IS_MESSAGE_VISIBLE

@@ -176,10 +176,10 @@ async def _find_contactable_patient(
 
 
 async def _find_contactable_centre(transaction: Transaction, opening: ThreadOpening) -> UUID:
-    centre = opening.centre_id and await transaction.session.get(Centre, opening.centre_id)
-    if not centre:
-        raise NotFoundError(f"Centre {opening.centre_id} does not exist")
-    return centre.id
+    centre_id = opening.centre_id
+    if centre_id is None or await transaction.session.get(Centre, centre_id) is None:
+        raise NotFoundError(f"Centre {centre_id} does not exist")
+    return centre_id
 
 
 def _complete_row(row: Row) -> Row:

@@ -1,0 +1,7 @@
+export {};
+
+declare module '@/types/navigation' {
+  interface RootRoutes {
+    Thread: { threadId: string };
+  }
+}
