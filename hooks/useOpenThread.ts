@@ -18,7 +18,8 @@ export function useOpenThread() {
     async mutationFn(body: ThreadOpening) {
       // A thread that is already listed opens at once, and offline too.
       const list = queryClient.getQueryData(listThreadsInfiniteOptions().queryKey);
-      const listedThread = list && flattenPages(list).find((item) => item.centreId === body.centreId);
+      const listedThread =
+        list && flattenPages(list).find((item) => item.centreId === body.centreId);
       if (listedThread) return listedThread.id;
 
       const { data: thread } = await openThread({ body });

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { BottomSheet, Button, FieldError, FormTextField, ListRow, SelectionMark, Text } from '@/components/ui';
+import {
+  BottomSheet,
+  Button,
+  FieldError,
+  FormTextField,
+  ListRow,
+  SelectionMark,
+  Text,
+} from '@/components/ui';
 import { MAX_REPORT_LENGTH } from '@/constants/messages';
 import { showToast } from '@/context/toast';
 import { useCreateReport } from '@/hooks/useReports';

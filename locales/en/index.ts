@@ -7,3 +7,4 @@ export { emergency } from './emergency';
 export { errors } from './errors';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
+export { reports } from './reports';

@@ -1,5 +1,9 @@
 export const reports = {
-  titles: { message: 'Report this message', review: 'Report this review', centre: 'Report this centre' },
+  titles: {
+    message: 'Report this message',
+    review: 'Report this review',
+    centre: 'Report this centre',
+  },
   explanation: 'Esen’s team will look into it. The other side won’t learn who reported it.',
   messageExplanation: 'Esen’s team will read this message and look into it.',
   reason: 'Reason',
