@@ -12,6 +12,7 @@ from esen.realtime.hub import SocketHub
 from esen.realtime.listener import listen_for_broadcasts
 from esen.routes import (
     areas,
+    articles,
     attachments,
     auth,
     centres,
@@ -37,6 +38,7 @@ STARTUP_TIMEOUT_SECONDS = 15
 
 ROUTERS = (
     areas.router,
+    articles.router,
     attachments.router,
     auth.router,
     centres.router,

@@ -1,6 +1,7 @@
 from sqlmodel import select
 
 from dev.seed.accounts import seed_patient_logins
+from dev.seed.articles import seed_articles
 from dev.seed.centres import seed_centres
 from dev.seed.health_records import seed_health_records
 from dev.seed.requests import seed_requests
@@ -11,6 +12,7 @@ from esen.services.transaction import open_transaction
 # A step may read the rows of earlier steps.
 SEED_STEPS = (
     seed_patient_logins,
+    seed_articles,
     seed_centres,
     seed_requests,
     seed_health_records,
