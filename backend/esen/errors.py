@@ -33,6 +33,12 @@ class ErrorCode(StrEnum):
     OFFER_EXISTS = "offer_exists"
     OFFER_NOT_ACTIVE = "offer_not_active"
 
+    SERVICE_NOT_BOOKABLE = "service_not_bookable"
+    SLOT_TAKEN = "slot_taken"
+    APPOINTMENT_OVERLAP = "appointment_overlap"
+    OFFER_ALREADY_BOOKED = "offer_already_booked"
+    REVIEW_EXISTS = "review_exists"
+
     THREAD_BLOCKED = "thread_blocked"
 
 

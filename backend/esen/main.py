@@ -11,10 +11,13 @@ from esen.jobs.scheduler import run_scheduler
 from esen.realtime.hub import SocketHub
 from esen.realtime.listener import listen_for_broadcasts
 from esen.routes import (
+    appointments,
     areas,
     articles,
     attachments,
     auth,
+    booking,
+    calendar,
     centres,
     health_records,
     inbox,
@@ -37,10 +40,13 @@ from esen.services.runtime import Runtime
 STARTUP_TIMEOUT_SECONDS = 15
 
 ROUTERS = (
+    appointments.router,
     areas.router,
     articles.router,
     attachments.router,
     auth.router,
+    booking.router,
+    calendar.router,
     centres.router,
     health_records.router,
     inbox.router,

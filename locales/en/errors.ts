@@ -35,5 +35,11 @@ export const errors = {
   offer_exists: 'Your centre already has an offer on this request. Withdraw it to send another.',
   offer_not_active: 'This offer has expired or been withdrawn.',
 
+  service_not_bookable: 'This service can no longer be booked.',
+  slot_taken: 'That time is no longer free.',
+  appointment_overlap: 'You already have an appointment at that time.',
+  offer_already_booked: 'You already have an appointment for this offer.',
+  review_exists: 'You have already reviewed this visit.',
+
   thread_blocked: 'This conversation is blocked.',
 } as const satisfies Record<ApiErrorCode, string>;

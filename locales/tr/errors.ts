@@ -37,5 +37,11 @@ export const errors: Translation<typeof english> = {
   offer_exists: 'Merkezinizin bu talepte bir teklifi var. Yenisi için önce onu geri çekin.',
   offer_not_active: 'Bu teklifin süresi dolmuş ya da teklif geri çekilmiş.',
 
+  service_not_bookable: 'Bu hizmet için artık randevu alınamıyor.',
+  slot_taken: 'Bu saat artık uygun değil.',
+  appointment_overlap: 'Bu saatte başka bir randevunuz var.',
+  offer_already_booked: 'Bu teklif için zaten bir randevunuz var.',
+  review_exists: 'Bu ziyareti zaten değerlendirdiniz.',
+
   thread_blocked: 'Bu sohbet engellendi.',
 };

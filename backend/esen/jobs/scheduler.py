@@ -5,6 +5,7 @@ from datetime import UTC, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from esen.jobs.leader import LeaderLock
+from esen.services.appointment_status import decline_unanswered_appointments
 from esen.services.attachments import purge_unattached
 from esen.services.credential_cleanup import delete_expired_credentials
 from esen.services.file_deletion import delete_pending_files
@@ -18,6 +19,7 @@ Job = Callable[[Transaction], Awaitable[None]]
 
 # Each job is idempotent and runs in one transaction, in the leader process only.
 JOB_INTERVALS: dict[Job, timedelta] = {
+    decline_unanswered_appointments: timedelta(minutes=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_pending_files: timedelta(minutes=5),
     expire_offers: timedelta(minutes=1),
