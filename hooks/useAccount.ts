@@ -1,6 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import { useSessionActions } from '@/context/sessionStore';
+import { showToast } from '@/context/toast';
 import {
+  deleteAccountMutation,
   grantConsentMutation,
   updateMeMutation,
 } from '@/types/generated/@tanstack/react-query.gen';
@@ -18,4 +22,16 @@ export function useUpdateProfile() {
 
 export function useGrantConsent() {
   return useMutation({ ...grantConsentMutation(), onSuccess: useSetCurrentUser() });
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation('account');
+  const { endSession } = useSessionActions();
+  return useMutation({
+    ...deleteAccountMutation(),
+    async onSuccess() {
+      await endSession();
+      showToast(t('deletion.done'), { tone: 'success' });
+    },
+  });
 }

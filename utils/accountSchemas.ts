@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { displayNameLength, minBirthYear } from '@/constants/account';
+import { displayNameLength, minBirthYear, waterGoalRangeMl } from '@/constants/account';
 
 import { countCodePoints } from './text';
+import { parseMillilitres } from './water';
 
 type Translate = TFunction<'auth'>;
 
@@ -47,5 +48,15 @@ export function createPatientDetailsSchema(t: Translate) {
         t('details.birthYearInvalid', { min: minBirthYear, max: currentYear }),
       ),
     city: z.string().min(1, t('details.cityRequired')),
+  });
+}
+
+export function createWaterGoalSchema(rangeMessage: string) {
+  const { min, max } = waterGoalRangeMl;
+  return z.object({
+    waterGoalMl: z
+      .string()
+      .transform(parseMillilitres)
+      .pipe(z.number(rangeMessage).min(min, rangeMessage).max(max, rangeMessage)),
   });
 }

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { auth } from './auth';
 export { cities } from './cities';
 export { common } from './common';
@@ -7,4 +8,5 @@ export { emergency } from './emergency';
 export { errors } from './errors';
 export { navigation } from './navigation';
 export { notifications } from './notifications';
+export { privacy } from './privacy';
 export { reports } from './reports';
