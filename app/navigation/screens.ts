@@ -1,4 +1,5 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
+import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { notificationScreens } from '@/app/shared/notifications/routes';
 import type { Screens } from '@/types/navigation';
 import type { SessionStage } from '@/types/session';
@@ -6,6 +7,7 @@ import type { SessionStage } from '@/types/session';
 import { CentreTabs, PatientTabs } from './TabNavigators';
 
 const sharedScreens: Screens = {
+  ...accountScreens,
   ...notificationScreens,
 };
 
@@ -15,6 +17,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   setup: setupScreens,
   patient: {
     PatientTabs,
+    ...patientAccountScreens,
     ...sharedScreens,
   },
   centre: {
