@@ -21,6 +21,7 @@ export const textStyles = {
   input: { fontFamily: regular, fontSize: 16 },
   cardTitle: { fontFamily: semibold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
+  reading: { fontFamily: regular, fontSize: 16, lineHeight: 25 },
   label: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
   metadata: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   metadataStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },

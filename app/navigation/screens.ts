@@ -1,5 +1,6 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
+import { articleScreens } from '@/app/patient/articles/routes';
 import { notificationScreens } from '@/app/shared/notifications/routes';
 import type { Screens } from '@/types/navigation';
 import type { SessionStage } from '@/types/session';
@@ -18,6 +19,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   patient: {
     PatientTabs,
     ...patientAccountScreens,
+    ...articleScreens,
     ...sharedScreens,
   },
   centre: {

@@ -1,4 +1,5 @@
 export { account } from './account';
+export { articles } from './articles';
 export { auth } from './auth';
 export { cities } from './cities';
 export { common } from './common';
