@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, extract, func, select
+from sqlalchemy import Uuid, bindparam, case, extract, func, select
 from sqlmodel import col
 
 from esen.clock import get_utc_now
@@ -27,7 +27,7 @@ from esen.services.queries import select_fields
 REPLY_SAMPLE_SIZE = 30
 MIN_REPLY_SAMPLE_SIZE = 3
 
-CENTRE_ID = bindparam("centre_id")
+CENTRE_ID = bindparam("centre_id", type_=Uuid)
 REPLY_DELAY = col(RequestTarget.responded_at) - col(RequestTarget.created_at)
 RECENT_REPLIES = (
     select((extract("epoch", REPLY_DELAY) / 60).label("minutes"))
@@ -77,10 +77,11 @@ async def get_managed_centre(database: Queryable, centre_id: UUID) -> ManagedCen
         ListingRequirement.HOURS: fields["hours"],
         ListingRequirement.SERVICE: fields["services"],
     }
+    archived_services = await database.fetch_all(ARCHIVED_SERVICES, centre_id=centre_id)
     return ManagedCentre(
         **fields,
         missing_requirements=[name for name, value in requirements.items() if not value],
-        archived_services=await database.fetch_all(ARCHIVED_SERVICES, centre_id=centre_id),
+        archived_services=[CentreService.model_validate(row) for row in archived_services],
     )
 
 
