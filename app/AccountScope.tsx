@@ -1,8 +1,10 @@
 import type { PropsWithChildren } from 'react';
 
+import { HealthScope } from '@/app/patient/health/HealthScope';
 import { NotificationOverlay } from '@/app/shared/notifications/NotificationOverlay';
 import { ConsentSheet } from '@/components/consent/ConsentSheet';
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
+import { useNotificationSetup } from '@/hooks/useNotificationPermission';
 import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
 
 /** Mounts what runs for a whole session, on any screen: event subscriptions, queues and sync. */
@@ -20,11 +22,12 @@ export function AccountScope({ children }: PropsWithChildren) {
 function SharedScope({ children }: PropsWithChildren) {
   useCurrentUserSync();
   useDeviceRegistration();
+  useNotificationSetup();
   return children;
 }
 
 function PatientScope({ children }: PropsWithChildren) {
-  return children;
+  return <HealthScope>{children}</HealthScope>;
 }
 
 function CentreScope({ children }: PropsWithChildren) {

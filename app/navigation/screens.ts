@@ -1,4 +1,5 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
+import { healthScreens } from '@/app/patient/health/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { articleScreens } from '@/app/patient/articles/routes';
 import { notificationScreens } from '@/app/shared/notifications/routes';
@@ -18,6 +19,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   setup: setupScreens,
   patient: {
     PatientTabs,
+    ...healthScreens,
     ...patientAccountScreens,
     ...articleScreens,
     ...sharedScreens,

@@ -1,3 +1,4 @@
+import { HealthScreen } from '@/app/patient/health/HealthScreen';
 import type { CentreTabName, PatientTabName, Tab } from '@/types/navigation';
 
 function ThreadsScreen() {
@@ -5,6 +6,7 @@ function ThreadsScreen() {
 }
 
 export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
+  Health: { component: HealthScreen },
   Messages: { component: ThreadsScreen },
 };
 

@@ -8,6 +8,7 @@ export { consent } from './consent';
 export { device } from './device';
 export { emergency } from './emergency';
 export { errors } from './errors';
+export { health } from './health';
 export { home } from './home';
 export { inbox } from './inbox';
 export { navigation } from './navigation';

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { type Action, IconText, Row, TextLink } from '@/components/ui';
+import { spacing } from '@/constants/dimensions';
+import { useDeviceServices } from '@/context/DeviceServicesContext';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useCurrentUser } from '@/hooks/useSession';
+
+/** The action that removes whatever blocks reminders, or null when nothing does. */
+function useEnableAction(): Action | null {
+  const { t } = useTranslation(['health', 'common']);
+  const navigation = useNavigation();
+  const { links } = useDeviceServices();
+  const { status, request } = useNotificationPermission();
+  if (!useCurrentUser().medicationRemindersEnabled) {
+    return { label: t('medications.openProfile'), onPress: () => navigation.navigate('Account') };
+  }
+  if (status === 'denied')
+    return { label: t('common:openSettings'), onPress: links.openAppSettings };
+  if (status === 'undetermined')
+    return { label: t('medications.allowReminders'), onPress: request };
+  return null;
+}
+
+export function RemindersOffLink(): ReactElement | null {
+  const { t } = useTranslation('health');
+  const action = useEnableAction();
+  if (action === null) return null;
+  return (
+    <Row wrap gap={0} justify="space-between" style={styles.row}>
+      <IconText
+        icon="notifications-off-outline"
+        color="warning"
+        text={t('medications.remindersOff')}
+      />
+      <TextLink {...action} trailingIcon="chevron-forward" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.md },
+});

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { listHealthChanges } from '@/types/generated';
+
+import { type Account, createPatient } from './support/accounts';
+import { openApp } from './support/app';
+import { getDeviceState, pickDateOrTime } from './support/device';
+import { expect, test } from './support/test';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function getReminderTimes(page: Page) {
+  return (await getDeviceState(page)).reminders.map(({ data }) => data.time).sort();
+}
+
+/** Keeps the local date from changing during a test. */
+async function openHealth(page: Page, patient?: Account) {
+  const noon = new Date().setUTCHours(9, 0, 0, 0);
+  await page.clock.setSystemTime(noon);
+  if (patient) await openApp(page, patient);
+  await page.getByRole('tab', { name: 'Health' }).click();
+}
+
+async function addMedication(page: Page, name: string) {
+  await getButton(page, 'Add a medication').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Add a time').click();
+  await getButton(page, 'Save').click();
+  await expect.poll(() => getReminderTimes(page)).toEqual(['08:00', '20:00']);
+}
+
+test('acceptance 9: four taps on +500 reach the goal of 2000 ml', async ({ page }) => {
+  await openHealth(page, await createPatient());
+
+  await getButton(page, 'Add 500 ml').click({ clickCount: 4 });
+
+  const ring = page.getByRole('progressbar', { name: '2,000 of 2,000 ml today' });
+  await expect(ring).toContainText('100%');
+  await expect(page.getByText('2,000', { exact: true })).toBeVisible();
+});
+
+test('acceptance 10: an inactive medication has no scheduled notifications', async ({ page }) => {
+  await openHealth(page, await createPatient());
+  await addMedication(page, 'Amoxicillin');
+
+  await page.getByRole('switch', { name: 'Amoxicillin active' }).click();
+
+  await expect.poll(() => getReminderTimes(page)).toEqual([]);
+});
+
+test('two phones that were edited offline converge', async ({ page, openSecondPhone }) => {
+  const patient = await createPatient();
+  const countSyncedRecords = async () =>
+    (await listHealthChanges({ client: patient.client })).data.items.length;
+  await openHealth(page, patient);
+  await addMedication(page, 'Amoxicillin');
+  await expect.poll(countSyncedRecords).toBe(1);
+  const secondPage = await openSecondPhone(patient);
+  await openHealth(secondPage);
+  await getButton(secondPage, 'Turn on').click();
+  const phones = [page, secondPage];
+
+  for (const phone of phones) await phone.context().setOffline(true);
+  await getButton(page, 'Add 200 ml').click();
+  await getButton(secondPage, 'Add 500 ml').click();
+  await getButton(page, /^Amoxicillin every day/).click();
+  await getButton(page, 'Edit').click();
+  await pickDateOrTime(getButton(page, 'Time 2: 20:00'), '21:30');
+  await getButton(page, 'Save').click();
+  await page.context().setOffline(false);
+  await expect.poll(countSyncedRecords).toBe(2);
+  await secondPage.context().setOffline(false);
+  await expect.poll(countSyncedRecords).toBe(3);
+  await page.reload();
+  await page.getByRole('tab', { name: 'Health' }).click();
+
+  for (const phone of phones) {
+    await expect(phone.getByRole('progressbar', { name: '700 of 2,000 ml today' })).toBeVisible();
+    await expect.poll(() => getReminderTimes(phone)).toEqual(['08:00', '21:30']);
+  }
+});

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { type Account, createPatient, signInAs } from '../support/accounts';
+import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { pickDateOrTime, setDeviceState } from '../support/device';
+import { captureScreens } from './captureScreens';
+
+async function openHealth(
+  page: Page,
+  patient: Account,
+  permission: 'granted' | 'denied' = 'granted',
+) {
+  await openApp(page, patient);
+  await setDeviceState(page, { permissions: { notifications: permission } });
+  await page.reload();
+  await page.waitForFunction(() => window.preview?.isSignedIn);
+  await navigateTo(page, 'PatientTabs', { screen: 'Health' });
+}
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+captureScreens('health', {
+  async 'delete-medication'({ page, getT, capture }) {
+    const t = getT('health');
+    await openHealth(page, await signInAs('patient@esen.test'));
+    await page.getByText('Amoksisilin').waitFor();
+    await capture('health');
+    await getButton(page, t('water.entryCount', { count: 4 })).click();
+    await capture('water-entries');
+    await getButton(page, /^Amoksisilin 500/).click();
+    await page.getByText(t('detail.history')).waitFor();
+    await capture('medication');
+    await getButton(page, /08:00: /)
+      .last()
+      .click();
+    await capture('dose');
+    await getButton(page, getT('common')('close')).click();
+    await getButton(page, t('detail.delete')).click();
+  },
+
+  async 'water-amount-invalid'({ page, getT, capture }) {
+    const t = getT('health');
+    await openHealth(page, await createPatient());
+    await page.getByText(t('medications.emptyTitle')).waitFor();
+    await capture('empty');
+    await getButton(page, t('water.otherAmount')).click();
+    await page.getByRole('textbox').fill('2500');
+    await page.keyboard.press('Enter');
+    await page.getByRole('alert').waitFor();
+  },
+
+  async 'name-offer'({ page, getT, capture }) {
+    const t = getT('health');
+    await openHealth(page, await createPatient());
+    await getButton(page, t('medications.addMedication')).click();
+    const nameField = page.getByRole('textbox', { name: t('editor.name') });
+    await nameField.fill('amok');
+    await capture('editor');
+    await nameField.fill('Amoksisilin + klavulanik asit (uzatılmış salımlı)');
+    await getButton(page, t('editor.addTime')).click();
+    await pickDateOrTime(getButton(page, /: 20:00$/), '08:00');
+    await page.getByRole('switch', { name: t('editor.hasEndDate') }).click();
+    await pickDateOrTime(getButton(page, new RegExp(`^${t('editor.endDate')}:`)), '2020-01-01');
+    await capture('editor-invalid');
+    await page.getByRole('switch', { name: t('editor.hasEndDate') }).click();
+    await getButton(page, t('editor.removeTime', { time: '08:00' }))
+      .last()
+      .click();
+    await getButton(page, getT('common')('save')).click();
+    await getButton(page, t('nameOffer.accept')).scrollIntoViewIfNeeded();
+  },
+
+  async 'reminders-off-offline'({ page, getT }) {
+    await openHealth(page, await signInAs('patient@esen.test'), 'denied');
+    await page
+      .getByText(getT('health')('medications.remindersOff'))
+      .last()
+      .scrollIntoViewIfNeeded();
+    await page.context().setOffline(true);
+  },
+
+  async rejected({ page, getT, capture }) {
+    const t = getT('health');
+    await openHealth(page, await createPatient());
+    // The server refuses a record from a phone whose clock is set to another century.
+    await page.clock.setSystemTime('2201-01-01');
+    await getButton(page, t('water.add', { amountMl: 200 })).click();
+    await getButton(page, t('storage.review')).waitFor();
+    await capture('rejected-notice');
+    await getButton(page, t('storage.review')).click();
+  },
+
+  async loading({ page, getT }) {
+    await stallRequests(page, '/health-records');
+    await openHealth(page, await createPatient());
+    await page
+      .getByRole('progressbar', { name: getT('common')('loading') })
+      .scrollIntoViewIfNeeded();
+  },
+
+  async error({ page, getT }) {
+    await failRequests(page, '/health-records');
+    await openHealth(page, await createPatient());
+    await page.getByText(getT('health')('medications.loadFailed')).scrollIntoViewIfNeeded();
+  },
+});
