@@ -6,10 +6,15 @@ import { listAreasOptions } from '@/types/generated/@tanstack/react-query.gen';
 
 import { useLanguage } from './useLanguage';
 
+const MAX_PAGE_SIZE = 100;
 const AREAS_STALE_TIME_MS = 60 * 60_000;
 
 export function useAreas() {
-  return useQuery({ ...listAreasOptions(), staleTime: AREAS_STALE_TIME_MS });
+  return useQuery({
+    ...listAreasOptions({ query: { limit: MAX_PAGE_SIZE } }),
+    select: (page) => page.items,
+    staleTime: AREAS_STALE_TIME_MS,
+  });
 }
 
 /** Undefined until the list has loaded. */
