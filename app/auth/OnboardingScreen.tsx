@@ -21,18 +21,9 @@ export function OnboardingScreen() {
     }),
   );
 
-  const footer = (
-    <>
-      <ErrorNotice error={onboardPatient.error} />
-      <Button
-        label={t('onboarding.submit')}
-        loading={onboardPatient.isPending}
-        onPress={submitDetails}
-      />
-    </>
-  );
+  // The button is not a fixed footer, so that nobody reaches it without passing the consent text.
   return (
-    <AuthLayout title={t('onboarding.title')} footer={footer}>
+    <AuthLayout title={t('onboarding.title')}>
       <PatientDetailsFields form={form} />
       <Card>
         <Text role="heading" aria-level={2} variant="cardTitle">
@@ -45,6 +36,12 @@ export function OnboardingScreen() {
       <Text variant="metadata" color="muted">
         {t('consent:optional')}
       </Text>
+      <ErrorNotice error={onboardPatient.error} />
+      <Button
+        label={t('onboarding.submit')}
+        loading={onboardPatient.isPending}
+        onPress={submitDetails}
+      />
     </AuthLayout>
   );
 }

@@ -17,7 +17,7 @@ export function RootNavigator() {
       screenOptions={{
         headerShown: false,
         cardStyle: styles.card,
-        animation: isMotionReduced ? 'fade' : undefined,
+        animation: isMotionReduced ? 'none' : undefined,
       }}
     >
       {screens.map(([name, component]) => (

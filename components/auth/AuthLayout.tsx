@@ -13,7 +13,7 @@ import { Wordmark } from './Wordmark';
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
-  footer: ReactNode;
+  footer?: ReactNode;
   hasBackButton?: boolean;
 }
 

@@ -8,16 +8,30 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { formatPriceRange } from '@/utils/money';
 
 const cards = [
-  { name: 'Boğaz Dental', tone: 'accent', min: '24000', max: '29000', left: '0%', rotate: '-2deg' },
+  {
+    name: 'Boğaz Dental',
+    tone: 'accent',
+    min: '24000',
+    max: '29000',
+    align: 'flex-start',
+    rotate: '-2deg',
+  },
   {
     name: 'Moda Ağız ve Diş',
     tone: 'teal',
     min: '27500',
     max: '31000',
-    left: '14%',
+    align: 'flex-end',
     rotate: '2deg',
   },
-  { name: 'Ada Klinik', tone: 'violet', min: '26000', max: '34000', left: '4%', rotate: '-1deg' },
+  {
+    name: 'Ada Klinik',
+    tone: 'violet',
+    min: '26000',
+    max: '34000',
+    align: 'center',
+    rotate: '-1deg',
+  },
 ] as const;
 
 /** Below this window height, a third card would push the sign-in button off the screen. */
@@ -34,7 +48,7 @@ export function OfferArtwork() {
         {cards.slice(0, height < minHeightForAllCards ? 2 : 3).map((card, index) => (
           <FadeIn key={card.name} delayMs={index * staggerMs}>
             <Row
-              style={[styles.card, { marginLeft: card.left, transform: [{ rotate: card.rotate }] }]}
+              style={[styles.card, { alignSelf: card.align, transform: [{ rotate: card.rotate }] }]}
             >
               <Avatar name={card.name} tone={card.tone} />
               <Stack fill gap={0}>
@@ -55,10 +69,11 @@ export function OfferArtwork() {
 }
 
 const styles = StyleSheet.create({
-  artwork: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  artwork: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   card: {
-    width: '88%',
-    padding: 14,
+    width: '86%',
+    minWidth: 292,
+    padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: lightPalette.surface,
     boxShadow: shadows.floating,

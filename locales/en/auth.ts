@@ -30,7 +30,7 @@ export const auth = {
   },
   role: {
     title: 'How will you use Esen?',
-    description: 'Choose carefully: an account keeps its role.',
+    description: 'You can’t change this later.',
     patient: 'I’m looking for treatment',
     patientDetail: 'Get offers, book visits and track your daily health',
     staff: 'I work at a health centre',

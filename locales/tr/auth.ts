@@ -24,7 +24,7 @@ export const auth: Translation<typeof english> = {
   },
   code: {
     title: 'Gelen kutunuza bakın',
-    description: 'Şu adrese gönderdiğimiz altı haneli kodu girin:',
+    description: 'Altı haneli kodu şu adrese gönderdik:',
     label: 'Kod',
     hint: 'Kod 10 dakika geçerlidir. Bulamadıysanız gereksiz e-posta klasörüne bakın.',
     submit: 'Giriş yap',
