@@ -8,7 +8,7 @@ import { stopVoicePlayback } from '@/services/voicePlayer';
 import type { AudioRecording, LocalFile, RecordingStatus } from '@/types/media';
 
 const MIN_DURATION_SEC = 1;
-const LEVEL_COUNT = 40;
+const LEVEL_COUNT = 28;
 
 export interface RecordingProgress {
   durationSec: number;

@@ -1,5 +1,5 @@
-import type { AttachmentKind, ThreadMessage } from '@/types/generated';
-import type { ChatMessage, OutboxMessage } from '@/types/messages';
+import type { AttachmentKind, ThreadMessage, ThreadSummary } from '@/types/generated';
+import type { ChatMessage, DeliveryStatus, OutboxMessage } from '@/types/messages';
 import type { User } from '@/types/session';
 
 export function getFileKind(mime: string): AttachmentKind {
@@ -8,8 +8,12 @@ export function getFileKind(mime: string): AttachmentKind {
 }
 
 /** For staff, a colleague's message is outgoing too. */
-export function isOutgoing(message: Pick<ThreadMessage, 'isFromPatient'>, viewer: User): boolean {
+function isOutgoing(message: Pick<ThreadMessage, 'isFromPatient'>, viewer: User): boolean {
   return message.isFromPatient === (viewer.role === 'patient');
+}
+
+function getServerStatus({ readAt }: Pick<ThreadMessage, 'readAt'>): DeliveryStatus {
+  return readAt === null ? 'sent' : 'read';
 }
 
 function convertServerMessage(message: ThreadMessage, viewer: User): ChatMessage {
@@ -23,7 +27,7 @@ function convertServerMessage(message: ThreadMessage, viewer: User): ChatMessage
     body: message.body ?? undefined,
     file: message.attachment ?? undefined,
     sentAt: message.sentAt,
-    status: message.readAt === null ? 'sent' : 'read',
+    status: getServerStatus(message),
   };
 }
 
@@ -56,4 +60,31 @@ export function mergeChatMessages(
   const deliveredKeys = new Set(delivered.map((message) => message.key));
   const unsent = outboxMessages.filter((message) => !deliveredKeys.has(message.clientId));
   return [...unsent.map(convertOutboxMessage).reverse(), ...delivered];
+}
+
+interface ThreadPreview {
+  body?: string;
+  kind?: AttachmentKind;
+  sentAt: string;
+  /** Undefined for an incoming message. */
+  status?: DeliveryStatus;
+}
+
+/** The last line of a thread in the list. An unsent message is newer than any on the server. */
+export function getThreadPreview(
+  { lastMessage }: ThreadSummary,
+  lastUnsent: OutboxMessage | undefined,
+  viewer: User,
+): ThreadPreview | undefined {
+  if (lastUnsent) {
+    const { body, file, sentAt, status } = convertOutboxMessage(lastUnsent);
+    return { body, kind: file?.kind, sentAt, status };
+  }
+  if (!lastMessage) return undefined;
+  return {
+    body: lastMessage.body ?? undefined,
+    kind: lastMessage.attachmentKind ?? undefined,
+    sentAt: lastMessage.sentAt,
+    status: isOutgoing(lastMessage, viewer) ? getServerStatus(lastMessage) : undefined,
+  };
 }
