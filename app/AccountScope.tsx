@@ -3,9 +3,11 @@ import type { PropsWithChildren } from 'react';
 import { HealthScope } from '@/app/patient/health/HealthScope';
 import { NotificationOverlay } from '@/app/shared/notifications/NotificationOverlay';
 import { ConsentSheet } from '@/components/consent/ConsentSheet';
+import { OutboxProvider } from '@/context/OutboxProvider';
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
 import { useNotificationSetup } from '@/hooks/useNotificationPermission';
 import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
+import { useThreadSync } from '@/hooks/useThreads';
 
 /** Mounts what runs for a whole session, on any screen: event subscriptions, queues and sync. */
 export function AccountScope({ children }: PropsWithChildren) {
@@ -13,14 +15,17 @@ export function AccountScope({ children }: PropsWithChildren) {
   if (stage === 'signedOut' || stage === 'setup') return children;
   const RoleScope = stage === 'patient' ? PatientScope : CentreScope;
   return (
-    <SharedScope>
-      <RoleScope>{children}</RoleScope>
-    </SharedScope>
+    <OutboxProvider>
+      <SharedScope>
+        <RoleScope>{children}</RoleScope>
+      </SharedScope>
+    </OutboxProvider>
   );
 }
 
 function SharedScope({ children }: PropsWithChildren) {
   useCurrentUserSync();
+  useThreadSync();
   useDeviceRegistration();
   useNotificationSetup();
   return children;

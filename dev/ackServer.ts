@@ -4,14 +4,14 @@ import type { AddressInfo } from 'node:net';
 
 import { WebSocketServer } from 'ws';
 
-import type { MessageSendFrame, ThreadMessage } from '@/types/generated';
+import type { MessageCreation, ThreadMessage } from '@/types/generated';
 import type { ClientFrame, ServerEvent } from '@/types/realtime';
 
 /** The protocol without its transport. Like the server, it stores a client id once. */
 export function createAckResponder() {
   const messages: ThreadMessage[] = [];
 
-  function storeMessage(creation: Omit<MessageSendFrame, 'type'>): ThreadMessage {
+  function storeMessage(creation: MessageCreation & { threadId: string }): ThreadMessage {
     const stored = messages.find(({ clientId }) => clientId === creation.clientId);
     if (stored) return stored;
     const message = {

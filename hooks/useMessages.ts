@@ -3,7 +3,7 @@ import { focusManager, useInfiniteQuery, useMutation, useQueryClient } from '@ta
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { dropOlderPages, getMessagesOptions, refreshThread } from '@/services/api/messageCache';
-import { cursorPagination, flattenPages } from '@/services/api/pagination';
+import { flattenPages } from '@/services/api/pagination';
 import { markMessagesReadMutation } from '@/types/generated/@tanstack/react-query.gen';
 import type { ChatMessage } from '@/types/messages';
 import { mergeChatMessages } from '@/utils/chatMessages';
@@ -16,7 +16,7 @@ import { useCurrentUser } from './useSession';
 export function useMessages(threadId: string) {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const query = useInfiniteQuery({ ...getMessagesOptions(threadId), ...cursorPagination });
+  const query = useInfiniteQuery(getMessagesOptions(threadId));
   const unsent = useOutboxMessages(threadId);
   const messages = useMemo(
     () => mergeChatMessages(query.data ? flattenPages(query.data) : [], unsent, user),

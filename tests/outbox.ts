@@ -60,7 +60,13 @@ export function createOutboxHarness() {
   function startApp() {
     const storage = createEncryptedStorage(deviceServices).getAccountStorage('patient-1');
     const socket = new RealtimeClient({ openConnection, onUnauthorized: jest.fn() });
-    const outbox = new Outbox({ ...deviceServices, storage, socket, onError, onDelivered: jest.fn() });
+    const outbox = new Outbox({
+      ...deviceServices,
+      storage,
+      socket,
+      onError,
+      onDelivered: jest.fn(),
+    });
     const stopOutbox = outbox.start();
     socket.connect();
     return {
@@ -68,7 +74,10 @@ export function createOutboxHarness() {
       socket,
       getStates: () => outbox.store.getState().messages.map(({ localState }) => localState),
       async enqueueVoice() {
-        const uri = await deviceServices.fileSystem.writeTemporaryFile(Uint8Array.of(1), 'audio/mp4');
+        const uri = await deviceServices.fileSystem.writeTemporaryFile(
+          Uint8Array.of(1),
+          'audio/mp4',
+        );
         const metadata = { name: 'voice.m4a', mime: 'audio/mp4', sizeBytes: 1, durationSec: 30 };
         const file = await storage.files.saveFile({ uri, ...metadata });
         await outbox.enqueue(THREAD_IDS[0], { file });

@@ -3,8 +3,7 @@ import type { AttachmentKind, AttachmentSummary } from './generated';
 import type { StoredFile } from './media';
 
 export type MessageContent =
-  | { body: string; file?: undefined }
-  | { body?: undefined; file: StoredFile };
+  { body: string; file?: undefined } | { body?: undefined; file: StoredFile };
 
 /** A message that the server has not acknowledged. It exists only on the device. */
 export type OutboxMessage = MessageContent & {
@@ -21,8 +20,7 @@ export type DeliveryStatus = OutboxMessage['localState'] | 'sent' | 'read';
 
 /** A message's file, on the server or still in the outbox. */
 export type ChatFile = Omit<AttachmentSummary, 'id' | 'kind'> & { kind: AttachmentKind } & (
-    | { id: string; storedFile?: undefined }
-    | { id?: undefined; storedFile: StoredFile }
+    { id: string; storedFile?: undefined } | { id?: undefined; storedFile: StoredFile }
   );
 
 /** A row of the thread screen. Its `key` stays the same from pending to read. */

@@ -12,7 +12,11 @@ function createUnsent(clientId: string): OutboxMessage {
 test('puts unsent messages after those on the server', () => {
   const unsent = [createUnsent('second'), createUnsent('third')];
 
-  const messages = mergeChatMessages([createThreadMessage({ body: 'first' })], unsent, createPatient());
+  const messages = mergeChatMessages(
+    [createThreadMessage({ body: 'first' })],
+    unsent,
+    createPatient(),
+  );
 
   expect(messages.map(({ body }) => body)).toEqual(['third', 'second', 'first']);
 });

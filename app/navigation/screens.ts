@@ -2,6 +2,7 @@ import { setupScreens, signInScreens } from '@/app/auth/routes';
 import { healthScreens } from '@/app/patient/health/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { articleScreens } from '@/app/patient/articles/routes';
+import { messageScreens } from '@/app/shared/messages/routes';
 import { notificationScreens } from '@/app/shared/notifications/routes';
 import type { Screens } from '@/types/navigation';
 import type { SessionStage } from '@/types/session';
@@ -10,6 +11,7 @@ import { CentreTabs, PatientTabs } from './TabNavigators';
 
 const sharedScreens: Screens = {
   ...accountScreens,
+  ...messageScreens,
   ...notificationScreens,
 };
 

@@ -1,15 +1,13 @@
 import { HealthScreen } from '@/app/patient/health/HealthScreen';
+import { ThreadsScreen } from '@/app/shared/messages/ThreadsScreen';
+import { useUnreadThreadCount } from '@/hooks/useThreads';
 import type { CentreTabName, PatientTabName, Tab } from '@/types/navigation';
-
-function ThreadsScreen() {
-  return null;
-}
 
 export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
   Health: { component: HealthScreen },
-  Messages: { component: ThreadsScreen },
+  Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },
 };
 
 export const centreTabs: Partial<Record<CentreTabName, Tab>> = {
-  Messages: { component: ThreadsScreen },
+  Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },
 };

@@ -97,6 +97,12 @@ function FilePreview({ file: { uri, name, mime, sizeBytes } }: { file: LocalFile
 }
 
 const styles = StyleSheet.create({
-  photo: { flexGrow: 1, flexBasis: '30%', height: 160, overflow: 'hidden', borderRadius: radius.tile },
+  photo: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    height: 160,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+  },
   document: { width: '100%' },
 });

@@ -48,7 +48,11 @@ export function Composer({ threadId, unansweredText = '' }: ComposerProps) {
     <>
       {isPatient && <EmergencyBanner compact text={length > 0 ? text : unansweredText} />}
       {recorder.isDenied && length === 0 && (
-        <PermissionNotice icon="mic-off" title={t('voice.deniedTitle')} message={t('voice.deniedMessage')} />
+        <PermissionNotice
+          icon="mic-off"
+          title={t('voice.deniedTitle')}
+          message={t('voice.deniedMessage')}
+        />
       )}
       {excessLength > 0 && <FieldError message={t('composer.tooLong', { count: excessLength })} />}
       <DiscardGuard active={recorder.progress !== undefined} />

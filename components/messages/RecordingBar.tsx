@@ -24,7 +24,14 @@ export function RecordingBar({ progress, onCancel, onSend }: RecordingBarProps) 
   return (
     <Row gap="sm">
       <IconButton icon="trash-outline" color="error" label={t('voice.cancel')} onPress={onCancel} />
-      <Row fill accessible role="timer" aria-label={`${state}, ${duration}`} gap="sm" style={styles.meter}>
+      <Row
+        fill
+        accessible
+        role="timer"
+        aria-label={`${state}, ${duration}`}
+        gap="sm"
+        style={styles.meter}
+      >
         <Icon name={hasEnded ? 'stop' : 'ellipse'} size={12} color="error" />
         <Text variant="cardTitle" style={styles.duration}>
           {duration}

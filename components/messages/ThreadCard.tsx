@@ -37,7 +37,10 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }) {
   ];
 
   return (
-    <Card accessibilityLabel={labelParts.filter(Boolean).join(', ')} onPress={() => navigation.navigate('Thread', { threadId: thread.id })}>
+    <Card
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+    >
       <Row>
         <Avatar name={title} size={48} />
         <Stack fill gap="xs">

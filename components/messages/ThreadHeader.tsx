@@ -27,10 +27,20 @@ export function ThreadHeader({ thread, onReport }: ThreadHeaderProps) {
             <Row gap={10}>
               <Avatar name={thread.title} size={40} />
               <Stack fill gap={0}>
-                <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.largeText}>
+                <Text
+                  role="heading"
+                  variant="cardTitle"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={maxFontScales.largeText}
+                >
                   {thread.title}
                 </Text>
-                <Text variant="metadata" color="muted" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.largeText}>
+                <Text
+                  variant="metadata"
+                  color="muted"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={maxFontScales.largeText}
+                >
                   {thread.city}
                 </Text>
               </Stack>

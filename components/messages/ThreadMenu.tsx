@@ -27,11 +27,21 @@ export function ThreadMenu({ thread, onReport }: ThreadMenuProps) {
     const onPress = () => navigation.navigate('CentreProfile', { centreId: thread.centreId });
     actions.push({ label: t('thread.viewCentre'), icon: 'business-outline', onPress });
   }
-  if (onReport) actions.push({ label: t('report.action'), icon: 'flag-outline', onPress: onReport });
+  if (onReport)
+    actions.push({ label: t('report.action'), icon: 'flag-outline', onPress: onReport });
   actions.push(
     thread.allowedActions.includes('unblock')
-      ? { label: t('block.unblock'), icon: 'lock-open-outline', onPress: () => setBlock.mutate(false) }
-      : { label: t('block.action'), icon: 'ban', destructive: true, onPress: () => setOpenSheet('block') },
+      ? {
+          label: t('block.unblock'),
+          icon: 'lock-open-outline',
+          onPress: () => setBlock.mutate(false),
+        }
+      : {
+          label: t('block.action'),
+          icon: 'ban',
+          destructive: true,
+          onPress: () => setOpenSheet('block'),
+        },
   );
 
   return (
@@ -44,7 +54,12 @@ export function ThreadMenu({ thread, onReport }: ThreadMenuProps) {
           setOpenSheet('menu');
         }}
       />
-      <ActionSheet title={thread.title} visible={openSheet === 'menu'} onClose={closeSheet} actions={actions} />
+      <ActionSheet
+        title={thread.title}
+        visible={openSheet === 'menu'}
+        onClose={closeSheet}
+        actions={actions}
+      />
       <ConfirmSheet
         destructive
         visible={openSheet === 'block'}

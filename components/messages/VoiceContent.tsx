@@ -74,6 +74,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  track: { width: TRACK_WIDTH, height: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  track: {
+    width: TRACK_WIDTH,
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -55,7 +55,8 @@ export const messages = {
   block: {
     action: 'Block conversation',
     title: 'Block {{name}}?',
-    message: 'Neither of you can write here until you unblock. Requests and appointments stay as they are.',
+    message:
+      'Neither of you can write here until you unblock. Requests and appointments stay as they are.',
     confirm: 'Block',
     unblock: 'Unblock',
     blockedBySelf: 'You blocked this conversation.',

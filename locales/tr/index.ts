@@ -18,3 +18,4 @@ export { offers } from './offers';
 export { privacy } from './privacy';
 export { reports } from './reports';
 export { requests } from './requests';
+export { messages } from './messages';

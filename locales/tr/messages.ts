@@ -6,8 +6,10 @@ export const messages: Translation<typeof english> = {
   list: {
     title: 'Mesajlar',
     emptyTitle: 'Henüz mesaj yok',
-    emptyPatient: 'Tedavi, fiyat ya da randevuyla ilgili sorularınızı merkezlere yazın. Yanıtlar buraya gelir.',
-    emptyStaff: 'Hastaların mesajları buraya gelir. Bir talebi açıp ilk mesajı siz de yazabilirsiniz.',
+    emptyPatient:
+      'Tedavi, fiyat ya da randevuyla ilgili sorularınızı merkezlere yazın. Yanıtlar buraya gelir.',
+    emptyStaff:
+      'Hastaların mesajları buraya gelir. Bir talebi açıp ilk mesajı siz de yazabilirsiniz.',
     findCentre: 'Merkez bul',
     openInbox: 'Gelen kutusunu aç',
     unreadCount_one: '{{count}} okunmamış mesaj',
@@ -15,7 +17,12 @@ export const messages: Translation<typeof english> = {
     blocked: 'Engellendi',
   },
   kinds: { image: 'Fotoğraf', document: 'Belge', audio: 'Sesli mesaj' },
-  status: { pending: 'Gönderilmeyi bekliyor', failed: 'Gönderilemedi', sent: 'Gönderildi', read: 'Okundu' },
+  status: {
+    pending: 'Gönderilmeyi bekliyor',
+    failed: 'Gönderilemedi',
+    sent: 'Gönderildi',
+    read: 'Okundu',
+  },
   uploading: 'Yükleniyor %{{percent}}',
   retry: 'Yeniden gönder',
   delete: 'Mesajı sil',
@@ -25,7 +32,8 @@ export const messages: Translation<typeof english> = {
   offline: 'mesajlar bağlanınca gönderilir',
   thread: {
     emptyTitle: 'İlk mesajı yazın',
-    emptyPatient: 'Yazışmayı yalnızca siz ve bu merkezin çalışanları görür. Acil durumda 112’yi arayın.',
+    emptyPatient:
+      'Yazışmayı yalnızca siz ve bu merkezin çalışanları görür. Acil durumda 112’yi arayın.',
     emptyStaff: 'Yazışmayı yalnızca bu hasta ve merkezinizin çalışanları görür.',
     loadOlder: 'Eski mesajları yükle',
     showLatest: 'Son mesaja git',
@@ -59,7 +67,8 @@ export const messages: Translation<typeof english> = {
   block: {
     action: 'Sohbeti engelle',
     title: '{{name}} engellensin mi?',
-    message: 'Engeli kaldırana kadar iki taraf da buraya yazamaz. Talepler ve randevular etkilenmez.',
+    message:
+      'Engeli kaldırana kadar iki taraf da buraya yazamaz. Talepler ve randevular etkilenmez.',
     confirm: 'Engelle',
     unblock: 'Engeli kaldır',
     blockedBySelf: 'Bu sohbeti engellediniz.',

@@ -4,11 +4,17 @@ import type { ThreadMessage } from '@/types/generated';
 import { listMessagesInfiniteOptions } from '@/types/generated/@tanstack/react-query.gen';
 
 import { invalidateOperations } from './invalidation';
+import { cursorPagination } from './pagination';
 
 const PAGE_SIZE = 30;
 
 export function getMessagesOptions(threadId: string) {
-  return listMessagesInfiniteOptions({ path: { thread_id: threadId }, query: { limit: PAGE_SIZE } });
+  const path = { thread_id: threadId };
+  return {
+    ...listMessagesInfiniteOptions({ path, query: { limit: PAGE_SIZE } }),
+    ...cursorPagination,
+    initialPageParam: { path },
+  };
 }
 
 /** Refetches a thread's messages, the thread list and the tab badge. */

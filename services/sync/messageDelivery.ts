@@ -74,7 +74,7 @@ export async function sendMessage(
   { threadId, clientId, body, attachmentId }: OutboxMessage,
   signal: AbortSignal,
 ): Promise<ThreadMessage> {
-  const creation = { clientId, body, attachmentId };
+  const creation = { clientId, body: body ?? null, attachmentId: attachmentId ?? null };
   const frame = { type: 'message.send', threadId, ...creation } as const;
   for (let attempt = 0; attempt < ATTEMPT_COUNT; attempt += 1) {
     assertNotAborted(signal);

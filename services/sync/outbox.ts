@@ -54,7 +54,9 @@ export class Outbox {
       }),
     ];
     if (onlineManager.isOnline()) this.resume();
-    this.store.load().then(() => this.requeue((message) => isTransient(message.errorCode)), this.reportError);
+    this.store
+      .load()
+      .then(() => this.requeue((message) => isTransient(message.errorCode)), this.reportError);
     return () => {
       for (const unsubscribe of unsubscribers) unsubscribe();
       this.pause();
@@ -155,7 +157,8 @@ export class Outbox {
     try {
       const attachment = await storage.files.withTemporaryFile(storedFile, (file) =>
         retryTransientFailures(
-          () => uploadFile<AttachmentSummary>(uploader, '/attachments', { file, signal, onProgress }),
+          () =>
+            uploadFile<AttachmentSummary>(uploader, '/attachments', { file, signal, onProgress }),
           signal,
         ),
       );

@@ -54,7 +54,9 @@ export function createOutboxStore(storage: KeyValueStore) {
       isMatch: (message: OutboxMessage) => boolean,
       changes: Partial<Pick<OutboxMessage, 'localState' | 'errorCode' | 'attachmentId'>>,
     ): void {
-      setMessages((messages) => messages.map((item) => (isMatch(item) ? { ...item, ...changes } : item)));
+      setMessages((messages) =>
+        messages.map((item) => (isMatch(item) ? { ...item, ...changes } : item)),
+      );
     },
     setUploadProgress(clientId: string, fraction: number | undefined): void {
       store.setState(({ uploadProgress }) => ({

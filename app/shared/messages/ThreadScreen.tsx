@@ -43,7 +43,12 @@ function Thread({ threadId }: { threadId: string }) {
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
       <Screen
         offlineMessage={t('offline')}
-        header={<ThreadHeader thread={thread} onReport={hasIncoming ? () => setIsChoosingReport(true) : undefined} />}
+        header={
+          <ThreadHeader
+            thread={thread}
+            onReport={hasIncoming ? () => setIsChoosingReport(true) : undefined}
+          />
+        }
       >
         {messages.length > 0 ? (
           <MessageList
@@ -54,7 +59,11 @@ function Thread({ threadId }: { threadId: string }) {
           />
         ) : (
           <ScrollContent contentStyle={styles.fallback}>
-            {query.data ? <NoMessages /> : <QueryFallback query={query} skeleton={<MessageSkeleton />} />}
+            {query.data ? (
+              <NoMessages />
+            ) : (
+              <QueryFallback query={query} skeleton={<MessageSkeleton />} />
+            )}
           </ScrollContent>
         )}
         {thread && (
@@ -67,7 +76,10 @@ function Thread({ threadId }: { threadId: string }) {
               />
             )}
             {thread.allowedActions.includes('send') ? (
-              <Composer threadId={threadId} unansweredText={messages[0]?.isOutgoing ? messages[0].body : undefined} />
+              <Composer
+                threadId={threadId}
+                unansweredText={messages[0]?.isOutgoing ? messages[0].body : undefined}
+              />
             ) : (
               <ClosedThreadNotice thread={thread} />
             )}

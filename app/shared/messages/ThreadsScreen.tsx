@@ -40,8 +40,11 @@ function NoThreads() {
   const navigation = useNavigation();
   const isPatient = useCurrentUser().role === 'patient';
   const action = isPatient
-    ? { label: t('list.findCentre'), onPress: () => navigation.navigate('CentreSearch', {}) }
-    : { label: t('list.openInbox'), onPress: () => navigation.navigate('CentreTabs', { screen: 'Inbox' }) };
+    ? { label: t('list.findCentre'), onPress: () => navigation.navigate('CentreSearch') }
+    : {
+        label: t('list.openInbox'),
+        onPress: () => navigation.navigate('CentreTabs', { screen: 'Inbox' }),
+      };
   return (
     <EmptyState
       icon="chatbubbles-outline"

@@ -4,6 +4,7 @@ from dev.seed.accounts import seed_patient_logins
 from dev.seed.articles import seed_articles
 from dev.seed.centres import seed_centres
 from dev.seed.health_records import seed_health_records
+from dev.seed.messages import seed_messages
 from dev.seed.requests import seed_requests
 from esen.models.users import User
 from esen.services.runtime import Runtime
@@ -15,6 +16,7 @@ SEED_STEPS = (
     seed_articles,
     seed_centres,
     seed_requests,
+    seed_messages,
     seed_health_records,
 )
 
