@@ -1,20 +1,19 @@
 """Finds the patient's own words that support an area."""
 
-import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
-from esen.gateways.classifier.features import Span, Word
+from esen.gateways.classifier.features import Span
+from esen.gateways.classifier.words import Word
 
 MAX_QUOTE_COUNT = 2
 MAX_QUOTE_LENGTH = 40
 # A second quote must score at least this share of the first.
 MIN_RELATIVE_SCORE = 0.35
-CLAUSE_BOUNDARY = re.compile(r"[.,;:!?()\n]")
 
 Quote = tuple[Word, ...]
 
 
-def select_quotes(text: str, spans: Sequence[Span], scores: Sequence[float]) -> list[str]:
+def select_quotes(text: str, spans: Sequence[Span], scores: Iterable[float]) -> list[str]:
     """Returns the best distinct excerpts of `text` in reading order. `scores` match `spans`."""
     candidates = _score_candidates(text, spans, scores)
     best, *others = sorted(candidates, key=lambda quote: -candidates[quote])
@@ -30,11 +29,13 @@ def select_quotes(text: str, spans: Sequence[Span], scores: Sequence[float]) -> 
 
 
 def _score_candidates(
-    text: str, spans: Sequence[Span], scores: Sequence[float]
+    text: str, spans: Sequence[Span], scores: Iterable[float]
 ) -> dict[Quote, float]:
     """Scores each content word, and each phrase that supports the area as a pair."""
     span_scores = {span.words: score for span, score in zip(spans, scores, strict=True)}
-    candidates = {words: score for words, score in span_scores.items() if len(words) == 1}
+    candidates: dict[Quote, float] = {
+        words: score for words, score in span_scores.items() if len(words) == 1
+    }
     for words, score in span_scores.items():
         if score > 0 and _is_phrase(text, words):
             candidates[words] = score + sum(max(span_scores[(word,)], 0) for word in words)
@@ -42,12 +43,10 @@ def _score_candidates(
 
 
 def _is_phrase(text: str, words: Quote) -> bool:
-    excerpt = _get_excerpt(text, words)
     return (
         len(words) > 1
         and all(word.is_content for word in words)
-        and len(excerpt) <= MAX_QUOTE_LENGTH
-        and not CLAUSE_BOUNDARY.search(excerpt)
+        and len(_get_excerpt(text, words)) <= MAX_QUOTE_LENGTH
     )
 
 

@@ -1,0 +1,78 @@
+"""Splits text into folded words and weighs each one."""
+
+import re
+import tomllib
+import unicodedata
+from dataclasses import dataclass
+from importlib.resources import files
+
+# Combining marks belong to a word: some keyboards type "ş" as "s" and U+0327.
+WORD_PATTERN = re.compile(r"(?:[^\W_]|[\u0300-\u036f])+")
+CLAUSE_PATTERN = re.compile(r"[^.,;:!?()\n]+")
+# Turkish appends suffixes, so the first letters of a word approximate its stem.
+STEM_LENGTH = 5
+# A suffix also voices the stem's last consonant: "çürük" becomes "çürüğüm".
+CONSONANT_DEVOICING = str.maketrans("bdg", "ptk")
+UNSPECIFIC_WEIGHT = 0.6
+RULED_OUT_WEIGHT = 0.4
+RULED_OUT_WORD_COUNT = 4
+
+
+def fold_text(text: str) -> str:
+    """Removes case and diacritics, and maps Turkish İ, I and ı to i."""
+    decomposed = unicodedata.normalize("NFKD", text.replace("ı", "i")).casefold()
+    return "".join(letter for letter in decomposed if not unicodedata.combining(letter))
+
+
+def _load_word_lists() -> dict[str, frozenset[str]]:
+    path = files("esen").joinpath("data", "word_lists.toml")
+    return {
+        name: frozenset(fold_text(" ".join(words_by_language.values())).split())
+        for name, words_by_language in tomllib.loads(path.read_text(encoding="utf-8")).items()
+    }
+
+
+WORD_LISTS = _load_word_lists()
+
+
+@dataclass(frozen=True)
+class Word:
+    """`start` and `end` index the original text, so that a quote keeps the patient's spelling."""
+
+    folded: str
+    start: int
+    end: int
+    is_ruled_out: bool
+
+    @property
+    def stem(self) -> str:
+        stem = self.folded[:STEM_LENGTH]
+        return stem[:-1] + stem[-1:].translate(CONSONANT_DEVOICING)
+
+    @property
+    def is_content(self) -> bool:
+        is_stop_word = self.folded in WORD_LISTS["stop"]
+        return len(self.folded) > 1 and not self.folded.isdigit() and not is_stop_word
+
+    @property
+    def context_weight(self) -> float:
+        return RULED_OUT_WEIGHT if self.is_ruled_out else 1
+
+    @property
+    def specificity_weight(self) -> float:
+        return UNSPECIFIC_WEIGHT if self.folded in WORD_LISTS["unspecific"] else 1
+
+
+def split_clauses(text: str) -> list[list[Word]]:
+    return [_split_words(text, *clause.span()) for clause in CLAUSE_PATTERN.finditer(text)]
+
+
+def _split_words(text: str, start: int, end: int) -> list[Word]:
+    matches = list(WORD_PATTERN.finditer(text, start, end))
+    folded_words = [fold_text(match[0]) for match in matches]
+    words = []
+    for index, match in enumerate(matches):
+        following_words = folded_words[index + 1 : index + 1 + RULED_OUT_WORD_COUNT]
+        is_ruled_out = not WORD_LISTS["ruled_out"].isdisjoint(following_words)
+        words.append(Word(folded_words[index], match.start(), match.end(), is_ruled_out))
+    return words
