@@ -42,10 +42,17 @@ def parse_area_file(area_id: str, toml_text: str) -> TreatmentArea:
     )
 
 
+def load_bundled_areas() -> list[TreatmentArea]:
+    paths = sorted(files("esen").joinpath("data", "areas").iterdir(), key=lambda path: path.name)
+    return [
+        parse_area_file(path.name.removesuffix(".toml"), path.read_text(encoding="utf-8"))
+        for path in paths
+    ]
+
+
 async def install_bundled_areas(transaction: Transaction) -> None:
     """Inserts the bundled areas that are missing, and keeps an operator's edits."""
-    for path in files("esen").joinpath("data", "areas").iterdir():
-        area = parse_area_file(path.name.removesuffix(".toml"), path.read_text(encoding="utf-8"))
+    for area in load_bundled_areas():
         await transaction.session.exec(
             insert(TreatmentArea).values(area.model_dump()).on_conflict_do_nothing()
         )
