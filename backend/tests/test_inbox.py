@@ -143,3 +143,14 @@ def test_access_log_has_the_first_preview_and_every_opening(db, staff, quote_req
 
     kinds = sorted(db.exec(select(AccessLogEntry.kind)))
     assert kinds == ["file", "file", "preview", "request", "request"]
+
+
+@pytest.mark.parametrize(("minute_count", "expected_count"), [(1, 1), (31, 2)])
+def test_refresh_is_logged_unless_it_follows_a_recent_opening(
+    db, clock, staff, quote_request, minute_count, expected_count
+):
+    staff.get(f"/inbox/{quote_request['id']}?refresh=true")
+    clock.shift(timedelta(minutes=minute_count))
+    staff.get(f"/inbox/{quote_request['id']}?refresh=true")
+
+    assert list(db.exec(select(AccessLogEntry.kind))) == ["request"] * expected_count

@@ -34,6 +34,7 @@ export const newRequest = {
   },
   area: {
     heading: 'Which area fits best?',
+    suggestions: 'Suggested areas',
     bestMatch: 'Best match',
     disclaimer: 'This is not a diagnosis; consult a physician.',
     chooseOther: 'Or choose another area',

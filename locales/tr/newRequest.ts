@@ -38,6 +38,7 @@ export const newRequest: Translation<typeof english> = {
   },
   area: {
     heading: 'Hangi alan size uygun?',
+    suggestions: 'Önerilen alanlar',
     bestMatch: 'En uygun',
     disclaimer: 'Bu bir tanı değildir; bir hekime danışın.',
     chooseOther: 'Ya da başka bir alan seçin',

@@ -25,9 +25,10 @@ async def count_inbox(staff: StaffDep, database: DatabaseDep) -> InboxCounts:
 
 @router.get("/inbox/{request_id}")
 async def get_inbox_request(
-    request_id: UUID, staff: StaffDep, transaction: TransactionDep
+    request_id: UUID, staff: StaffDep, transaction: TransactionDep, refresh: bool = False
 ) -> InboxDetail:
-    return await inbox.open_inbox_request(transaction, staff.centre_id, request_id)
+    """`refresh` updates a request that is already on screen, without logging a second opening."""
+    return await inbox.open_inbox_request(transaction, staff.centre_id, request_id, refresh)
 
 
 @router.post("/inbox/{request_id}/offers", status_code=201)

@@ -1,6 +1,6 @@
 """A centre's view of the requests that were sent to it."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -14,6 +14,7 @@ from esen.gateways.database import Queryable, Row
 from esen.models.centres import Centre
 from esen.models.requests import (
     AccessKind,
+    AccessLogEntry,
     Offer,
     OfferStatus,
     QuoteRequest,
@@ -87,6 +88,19 @@ OWN_TARGET = (
 )
 OFFER = OFFER_FIELDS.where(col(Offer.id) == bindparam("offer_id"))
 
+# A refresh is unlogged only this long after a logged opening, so it cannot hide an access.
+REFRESH_PERIOD = timedelta(minutes=30)
+RECENT_OPENING = (
+    select(col(AccessLogEntry.id))
+    .where(
+        col(AccessLogEntry.request_id) == bindparam("request_id"),
+        col(AccessLogEntry.centre_id) == bindparam("centre_id"),
+        col(AccessLogEntry.kind) == AccessKind.REQUEST,
+        col(AccessLogEntry.created_at) > bindparam("since"),
+    )
+    .limit(1)
+)
+
 
 async def list_inbox(
     runtime: Runtime, centre_id: UUID, segment: InboxSegment, page: PageRequest
@@ -106,11 +120,18 @@ async def count_inbox(database: Queryable, centre_id: UUID) -> InboxCounts:
 
 
 async def open_inbox_request(
-    transaction: Transaction, centre_id: UUID, request_id: UUID
+    transaction: Transaction, centre_id: UUID, request_id: UUID, is_refresh: bool = False
 ) -> InboxDetail:
     """Returns the request and records the access for its patient."""
     detail = await get_inbox_request(transaction, centre_id, request_id)
     if detail.patient_id is None:
+        return detail
+    if is_refresh and await transaction.fetch_one(
+        RECENT_OPENING,
+        centre_id=centre_id,
+        request_id=request_id,
+        since=transaction.now - REFRESH_PERIOD,
+    ):
         return detail
     record_access(transaction, AccessKind.REQUEST, centre_id, detail.patient_id, request_id)
     if detail.seen_at is None:
