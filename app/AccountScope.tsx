@@ -5,6 +5,7 @@ import { NotificationOverlay } from '@/app/shared/notifications/NotificationOver
 import { ConsentSheet } from '@/components/consent/ConsentSheet';
 import { OutboxProvider } from '@/context/OutboxProvider';
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
+import { useInboxEvents } from '@/hooks/useInbox';
 import { useNotificationSetup } from '@/hooks/useNotificationPermission';
 import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
 import { useThreadSync } from '@/hooks/useThreads';
@@ -36,6 +37,7 @@ function PatientScope({ children }: PropsWithChildren) {
 }
 
 function CentreScope({ children }: PropsWithChildren) {
+  useInboxEvents();
   return children;
 }
 

@@ -1,4 +1,5 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
+import { inboxScreens } from '@/app/centre/inbox/routes';
 import { healthScreens } from '@/app/patient/health/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { articleScreens } from '@/app/patient/articles/routes';
@@ -28,6 +29,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   },
   centre: {
     CentreTabs,
+    ...inboxScreens,
     ...sharedScreens,
   },
 };

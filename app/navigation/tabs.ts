@@ -1,5 +1,7 @@
+import { InboxScreen } from '@/app/centre/inbox/InboxScreen';
 import { HealthScreen } from '@/app/patient/health/HealthScreen';
 import { ThreadsScreen } from '@/app/shared/messages/ThreadsScreen';
+import { useNewRequestCount } from '@/hooks/useInbox';
 import { useUnreadThreadCount } from '@/hooks/useThreads';
 import type { CentreTabName, PatientTabName, Tab } from '@/types/navigation';
 
@@ -9,5 +11,6 @@ export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
 };
 
 export const centreTabs: Partial<Record<CentreTabName, Tab>> = {
+  Inbox: { component: InboxScreen, useBadgeCount: useNewRequestCount },
   Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },
 };

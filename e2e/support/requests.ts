@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import { createRequest, type OfferCreation, sendOffer } from '@/types/generated';
+
+import type { Account } from './accounts';
+
+/** 50 characters. */
+export const DENTAL_COMPLAINT = 'I have a cavity in my molar and need a filling now';
+
+/** A valid PNG of one pixel. */
+export function createPhoto(name: string) {
+  const base64 =
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+  return { name, mimeType: 'image/png', buffer: Buffer.from(base64, 'base64') };
+}
+
+/** Returns the id of a dental request to `centres`. */
+export async function sendDentalRequest(
+  patient: Account,
+  centres: { centreId: string }[],
+): Promise<string> {
+  const { data } = await createRequest({
+    client: patient.client,
+    body: {
+      clientId: randomUUID(),
+      complaint: DENTAL_COMPLAINT,
+      areaId: 'dental',
+      centreIds: centres.map(({ centreId }) => centreId),
+    },
+  });
+  return data.id;
+}
+
+export async function sendCentreOffer(
+  staff: Account,
+  requestId: string,
+  terms: Partial<OfferCreation> = {},
+): Promise<void> {
+  await sendOffer({
+    client: staff.client,
+    path: { request_id: requestId },
+    body: {
+      clientId: randomUUID(),
+      priceMin: '9500',
+      priceMax: '12000',
+      currency: 'TRY',
+      daysValid: 7,
+      ...terms,
+    },
+  });
+}
