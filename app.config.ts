@@ -71,8 +71,8 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOUR },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // WRITE_EXTERNAL_STORAGE stays: the camera module requires it below Android 10.
+    // ACCESS_FINE_LOCATION stays: staff place their centre's map pin with it.
     blockedPermissions: [
-      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { type CentreSearch, searchCentres } from '@/types/generated';
 
@@ -6,10 +6,10 @@ import { useOrigin } from './useOrigin';
 
 const TRANSIENT_SEARCH_GC_TIME_MS = 60_000;
 
-export type CentreSearchCriteria = Omit<CentreSearch, 'origin' | 'cursor'>;
+type CentreSearchCriteria = Omit<CentreSearch, 'origin' | 'cursor'>;
 
 /** Without `sort`, orders by distance when the position is known, and otherwise by city. */
-export function useCentreSearch(criteria: CentreSearchCriteria, { keepsPrevious = false } = {}) {
+export function useCentreSearch(criteria: CentreSearchCriteria) {
   const { origin, status } = useOrigin();
   const body = { ...criteria, origin };
   // The query key holds the position and the typed text, which are never stored.
@@ -21,7 +21,6 @@ export function useCentreSearch(criteria: CentreSearchCriteria, { keepsPrevious 
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: status !== undefined,
-    placeholderData: keepsPrevious ? keepPreviousData : undefined,
     gcTime: isTransient ? TRANSIENT_SEARCH_GC_TIME_MS : Infinity,
     meta: { persist: !isTransient },
   });

@@ -83,6 +83,8 @@ export interface Coordinates {
 export interface LocationProvider extends PermissionRequester {
   /** Rounded to about 1 km. Null without permission or a position fix; never prompts. */
   getCoordinates(): Promise<Coordinates | null>;
+  /** For a centre's own map pin. Null unless the position is accurate to 100 m; never prompts. */
+  getPreciseCoordinates(): Promise<Coordinates | null>;
 }
 
 export interface CalendarEvent {

@@ -10,7 +10,7 @@ const avatarTones: Tone[] = ['accent', 'teal', 'violet', 'rose'];
 const fontSizeRatio = 0.35;
 
 /** A name has the same tone on every screen. */
-function getNameTone(name: string): Tone {
+export function getNameTone(name: string): Tone {
   const checksum = Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
   return avatarTones[checksum % avatarTones.length] ?? 'accent';
 }

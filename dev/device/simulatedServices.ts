@@ -1,4 +1,4 @@
-import type { CalendarEvent, DeviceCalendar, DeviceServices } from '@/types/device';
+import type { CalendarEvent, DeviceCalendar, DeviceServices, LocationProvider } from '@/types/device';
 import type { NotificationScheduler, Reminder } from '@/types/localNotifications';
 import type { PermissionRequester } from '@/types/permissions';
 
@@ -20,7 +20,15 @@ export function simulatePermission(
   };
 }
 
-export function simulateCalendar(
+export function simulateLocation(store: DeviceStateStore): LocationProvider {
+  async function getCoordinates() {
+    const { permissions, coordinates } = store.getState();
+    return permissions.location === 'granted' ? coordinates : null;
+  }
+  return { ...simulatePermission(store, 'location'), getCoordinates, getPreciseCoordinates: getCoordinates };
+}
+
+function simulateCalendar(
   store: DeviceStateStore,
   createUuid: () => string,
 ): DeviceCalendar {
@@ -95,12 +103,6 @@ export function simulateServices(
       openDialler: (phoneNumber) => recordLink(`tel:${phoneNumber}`),
       openAppSettings: () => recordLink('app-settings:'),
     },
-    location: {
-      ...simulatePermission(store, 'location'),
-      async getCoordinates() {
-        const { permissions, coordinates } = store.getState();
-        return permissions.location === 'granted' ? coordinates : null;
-      },
-    },
+    location: simulateLocation(store),
   };
 }

@@ -26,6 +26,14 @@ test('coordinates are rounded to about 1 km', async () => {
   expect(await location.getCoordinates()).toEqual({ latitude: 40.99, longitude: 29.03 });
 });
 
+test.each([
+  [20, { latitude: 40.98761, longitude: 29.03412 }],
+  [2000, null],
+])('precise coordinates with an error of %d m are %j', async (accuracy, expected) => {
+  setLocation(true, async () => ({ coords: { ...(await getKadikoyPosition()).coords, accuracy } }));
+  expect(await location.getPreciseCoordinates()).toEqual(expected);
+});
+
 test('there are no coordinates without permission', async () => {
   setLocation(false, getKadikoyPosition);
   expect(await location.getCoordinates()).toBeNull();
