@@ -45,6 +45,7 @@ export const lightPalette = {
   tealTint: '#DDF5F2',
   neutral: '#44526A',
   neutralTint: '#EDF1F6',
+  foliage: '#6EC1A4',
 };
 
 export type Palette = typeof lightPalette;
@@ -81,6 +82,7 @@ export const darkPalette: Palette = {
   tealTint: '#0F3838',
   neutral: '#BAC6D8',
   neutralTint: '#1D2F4A',
+  foliage: '#2F7D68',
 };
 
 export const tones = [

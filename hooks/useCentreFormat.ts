@@ -6,6 +6,8 @@ import { formatPriceRange } from '@/utils/money';
 
 import { useLanguage } from './useLanguage';
 
+type ServicePrice = Pick<CentreService, 'priceMin' | 'priceMax' | 'currency'>;
+
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Formatters for a centre's figures, in the current language. */
@@ -33,7 +35,7 @@ export function useCentreFormat() {
     return `~${t('days', { count: Math.round(minuteCount / MINUTES_PER_DAY) })}`;
   }
 
-  function formatServicePrice({ priceMin, priceMax, currency }: CentreService): string {
+  function formatServicePrice({ priceMin, priceMax, currency }: ServicePrice): string {
     if (priceMin === null) return t('priceOnRequest');
     if (Number(priceMax ?? priceMin) === 0) return t('free');
     return formatPriceRange(priceMin, priceMax ?? priceMin, currency, language);

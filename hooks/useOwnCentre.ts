@@ -4,7 +4,23 @@ import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { invalidateOperations } from '@/services/api/invalidation';
 import { uploadFile } from '@/services/api/uploads';
 import {
-  archiveCentreService, type CentreLocation, deleteCentrePhoto, deleteCentreStaff, type ManagedCentre, replyToReview, restoreCentreService, type ReviewReply, saveCentreService, saveCentreStaff, type ServiceInput, setCentreCoverPhoto, type StaffInput, updateCentreAreas, updateCentreClosedDates, updateCentreHours, updateCentreLocation,
+  archiveCentreService,
+  type CentreLocation,
+  deleteCentrePhoto,
+  deleteCentreStaff,
+  type ManagedCentre,
+  replyToReview,
+  restoreCentreService,
+  type ReviewReply,
+  saveCentreService,
+  saveCentreStaff,
+  type ServiceInput,
+  setCentreCoverPhoto,
+  type StaffInput,
+  updateCentreAreas,
+  updateCentreClosedDates,
+  updateCentreHours,
+  updateCentreLocation,
 } from '@/types/generated';
 import { getOwnCentreOptions } from '@/types/generated/@tanstack/react-query.gen';
 import type { LocalFile } from '@/types/media';
@@ -42,11 +58,15 @@ export function useUpdateHours() {
 }
 
 export function useUpdateClosedDates() {
-  return useCentreEdit((closedDates: string[]) => updateCentreClosedDates({ body: { closedDates } }));
+  return useCentreEdit((closedDates: string[]) =>
+    updateCentreClosedDates({ body: { closedDates } }),
+  );
 }
 
 export function useSaveService(id: string) {
-  return useCentreEdit((body: ServiceInput) => saveCentreService({ path: { service_id: id }, body }));
+  return useCentreEdit((body: ServiceInput) =>
+    saveCentreService({ path: { service_id: id }, body }),
+  );
 }
 
 export function useArchiveService() {

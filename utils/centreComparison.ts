@@ -18,6 +18,8 @@ export function compareServices(servicesByCentre: CentreService[][]): ServiceCom
     return first && second ? [{ name: first.name, services }] : [];
   });
   const sharedServices = new Set(shared.flatMap((row) => row.services));
-  const remaining = servicesByCentre.map((list) => list.filter((item) => !sharedServices.has(item)));
+  const remaining = servicesByCentre.map((list) =>
+    list.filter((item) => !sharedServices.has(item)),
+  );
   return { shared, remaining };
 }

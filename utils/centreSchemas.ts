@@ -41,7 +41,9 @@ export function createLocationSchema(t: Translate) {
       coordinates: z.string().transform((text, context) => {
         const position = parsePosition(text);
         if (position && isPositionInRange(position)) return position;
-        context.addIssue(t(position ? 'location.coordinatesOutOfRange' : 'location.coordinatesInvalid'));
+        context.addIssue(
+          t(position ? 'location.coordinatesOutOfRange' : 'location.coordinatesInvalid'),
+        );
         return z.NEVER;
       }),
     })
@@ -74,7 +76,8 @@ function findPriceProblem(fields: z.infer<typeof priceFields>) {
 
 export function createServiceSchema(t: Translate) {
   const { min, max } = SERVICE_DURATION_MINUTES;
-  const isDuration = (text: string) => /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
+  const isDuration = (text: string) =>
+    /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
   return priceFields
     .extend({
       name: createTextSchema(t, 2, 100),
@@ -88,22 +91,27 @@ export function createServiceSchema(t: Translate) {
       const message = t(`services.${issue.problem}`);
       context.addIssue({ code: 'custom', path: [issue.field], message });
     })
-    .transform(
-      ({ name, areaId, currency, duration, ...prices }): ServiceInput => ({
-        name,
-        areaId,
-        currency,
-        durationMin: Number(duration),
-        ...parsePriceRange(prices),
-      }),
-    );
+    .transform(({ name, areaId, currency, duration, ...prices }): ServiceInput => ({
+      name,
+      areaId,
+      currency,
+      durationMin: Number(duration),
+      ...parsePriceRange(prices),
+    }));
 }
 
 export type ServiceFields = z.input<ReturnType<typeof createServiceSchema>>;
 
 export function toServiceFields(service: CentreService, language: Language): ServiceFields {
   const { name, areaId, currency, priceMin, priceMax } = service;
-  const fields = { name, areaId, currency, duration: String(service.durationMin), priceMin: '', priceMax: '' };
+  const fields = {
+    name,
+    areaId,
+    currency,
+    duration: String(service.durationMin),
+    priceMin: '',
+    priceMax: '',
+  };
   if (priceMin === null) return { ...fields, pricing: 'onRequest' };
   if (Number(priceMax ?? priceMin) === 0) return { ...fields, pricing: 'free' };
   return {

@@ -1,5 +1,7 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
 import { inboxScreens } from '@/app/centre/inbox/routes';
+import { centreEditorScreens } from '@/app/centre/profile/routes';
+import { centreProfileScreens, centreSearchScreens } from '@/app/patient/centres/routes';
 import { healthScreens } from '@/app/patient/health/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { articleScreens } from '@/app/patient/articles/routes';
@@ -12,6 +14,7 @@ import { CentreTabs, PatientTabs } from './TabNavigators';
 
 const sharedScreens: Screens = {
   ...accountScreens,
+  ...centreProfileScreens,
   ...messageScreens,
   ...notificationScreens,
 };
@@ -22,6 +25,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   setup: setupScreens,
   patient: {
     PatientTabs,
+    ...centreSearchScreens,
     ...healthScreens,
     ...patientAccountScreens,
     ...articleScreens,
@@ -30,6 +34,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   centre: {
     CentreTabs,
     ...inboxScreens,
+    ...centreEditorScreens,
     ...sharedScreens,
   },
 };

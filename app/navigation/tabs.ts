@@ -1,4 +1,5 @@
 import { InboxScreen } from '@/app/centre/inbox/InboxScreen';
+import { CentreAccountScreen } from '@/app/centre/profile/CentreAccountScreen';
 import { HealthScreen } from '@/app/patient/health/HealthScreen';
 import { ThreadsScreen } from '@/app/shared/messages/ThreadsScreen';
 import { useNewRequestCount } from '@/hooks/useInbox';
@@ -13,4 +14,5 @@ export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
 export const centreTabs: Partial<Record<CentreTabName, Tab>> = {
   Inbox: { component: InboxScreen, useBadgeCount: useNewRequestCount },
   Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },
+  CentreAccount: { component: CentreAccountScreen },
 };

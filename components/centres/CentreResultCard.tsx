@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Divider, IconText, RatingSummary, Row, SelectionMark, Stack, Text, Touchable } from '@/components/ui';
+import {
+  Card,
+  Divider,
+  IconText,
+  RatingSummary,
+  Row,
+  SelectionMark,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { sizes, spacing } from '@/constants/dimensions';
 import { useCentreFormat } from '@/hooks/useCentreFormat';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -17,7 +27,12 @@ interface CentreResultCardProps {
   onToggleCompared: () => void;
 }
 
-export function CentreResultCard({ centre, isCompared, onPress, onToggleCompared }: CentreResultCardProps) {
+export function CentreResultCard({
+  centre,
+  isCompared,
+  onPress,
+  onToggleCompared,
+}: CentreResultCardProps) {
   const { t } = useTranslation('centres');
   const { formatCentreTime, formatDistance, formatLocality } = useCentreFormat();
   const { name, nextSlot, distanceKm } = centre;
@@ -50,7 +65,11 @@ export function CentreResultCard({ centre, isCompared, onPress, onToggleCompared
           role="group"
           aria-label={nextSlot ? t('search.nextSlot', { time: slotText }) : slotText}
         >
-          <IconText icon="calendar-outline" text={slotText} color={nextSlot ? 'success' : 'muted'} />
+          <IconText
+            icon="calendar-outline"
+            text={slotText}
+            color={nextSlot ? 'success' : 'muted'}
+          />
         </Stack>
         <Touchable
           haptic

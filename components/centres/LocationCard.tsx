@@ -29,7 +29,10 @@ export function LocationCard({ centre }: LocationCardProps) {
     <Card padded={false} style={styles.card}>
       {MapPreview && (
         <View style={styles.map}>
-          <MapPreview {...coordinates} accessibilityLabel={t('location.map', { name: centre.name })} />
+          <MapPreview
+            {...coordinates}
+            accessibilityLabel={t('location.map', { name: centre.name })}
+          />
         </View>
       )}
       <Stack style={styles.details}>
@@ -42,7 +45,13 @@ export function LocationCard({ centre }: LocationCardProps) {
             </Text>
           </Stack>
         </Row>
-        <Button variant="tonal" size="small" icon="navigate-outline" label={t('location.directions')} onPress={openDirections} />
+        <Button
+          variant="tonal"
+          size="small"
+          icon="navigate-outline"
+          label={t('location.directions')}
+          onPress={openDirections}
+        />
       </Stack>
     </Card>
   );

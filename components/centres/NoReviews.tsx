@@ -5,6 +5,12 @@ import { EmptyState } from '@/components/ui';
 export function NoReviews({ compact }: { compact?: boolean }) {
   const { t } = useTranslation(['centres', 'common']);
   return (
-    <EmptyState compact={compact} icon="star-outline" tone="warning" title={t('common:noReviews')} message={t('reviews.emptyMessage')} />
+    <EmptyState
+      compact={compact}
+      icon="star-outline"
+      tone="warning"
+      title={t('common:noReviews')}
+      message={t('reviews.emptyMessage')}
+    />
   );
 }

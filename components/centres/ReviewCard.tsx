@@ -28,7 +28,12 @@ export function ReviewCard({ review, onReport, onReply }: ReviewCardProps) {
           </Text>
         </Stack>
         <Stack style={styles.report}>
-          <IconButton icon="ellipsis-horizontal" color="muted" label={t('reviews.report')} onPress={onReport} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="muted"
+            label={t('reviews.report')}
+            onPress={onReport}
+          />
         </Stack>
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
@@ -41,7 +46,13 @@ export function ReviewCard({ review, onReport, onReply }: ReviewCardProps) {
         </Stack>
       ) : (
         onReply && (
-          <Button variant="tonal" size="small" icon="arrow-undo-outline" label={t('reviews.reply')} onPress={onReply} />
+          <Button
+            variant="tonal"
+            size="small"
+            icon="arrow-undo-outline"
+            label={t('reviews.reply')}
+            onPress={onReply}
+          />
         )
       )}
     </Card>

@@ -31,9 +31,12 @@ export function ServiceGroups({ services, showsChevrons, onPress }: ServiceGroup
             title={service.name}
             description={formatMinutes(service.durationMin)}
             trailing={
-              <Row gap="xs" style={styles.price}><Text variant="metadataStrong" align="right">
-                {formatServicePrice(service)}
-              </Text>{showsChevrons && <Icon name="chevron-forward" size={18} color="outline" />}</Row>
+              <Row gap="xs" style={styles.price}>
+                <Text variant="metadataStrong" align="right">
+                  {formatServicePrice(service)}
+                </Text>
+                {showsChevrons && <Icon name="chevron-forward" size={18} color="outline" />}
+              </Row>
             }
             onPress={onPress && (() => onPress(service))}
           />

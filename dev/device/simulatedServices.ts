@@ -1,4 +1,9 @@
-import type { CalendarEvent, DeviceCalendar, DeviceServices, LocationProvider } from '@/types/device';
+import type {
+  CalendarEvent,
+  DeviceCalendar,
+  DeviceServices,
+  LocationProvider,
+} from '@/types/device';
 import type { NotificationScheduler, Reminder } from '@/types/localNotifications';
 import type { PermissionRequester } from '@/types/permissions';
 
@@ -20,18 +25,19 @@ export function simulatePermission(
   };
 }
 
-export function simulateLocation(store: DeviceStateStore): LocationProvider {
+function simulateLocation(store: DeviceStateStore): LocationProvider {
   async function getCoordinates() {
     const { permissions, coordinates } = store.getState();
     return permissions.location === 'granted' ? coordinates : null;
   }
-  return { ...simulatePermission(store, 'location'), getCoordinates, getPreciseCoordinates: getCoordinates };
+  return {
+    ...simulatePermission(store, 'location'),
+    getCoordinates,
+    getPreciseCoordinates: getCoordinates,
+  };
 }
 
-function simulateCalendar(
-  store: DeviceStateStore,
-  createUuid: () => string,
-): DeviceCalendar {
+export function simulateCalendar(store: DeviceStateStore, createUuid: () => string): DeviceCalendar {
   function getEvents(): StoredCalendarEvent[] {
     const { permissions, calendarEvents } = store.getState();
     if (permissions.calendar !== 'granted') throw new Error('Calendar permission is not granted');

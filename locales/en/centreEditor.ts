@@ -50,8 +50,10 @@ export const centreEditor = {
     pricePreview: 'Patients will see {{price}}',
     archive: 'Archive service',
     archiveTitle: 'Archive {{name}}?',
-    archiveMessage: 'Patients will no longer see or book it. Its booked appointments stay, and you can restore it at any time.',
-    archiveLastMessage: 'This is your only service, so patients won’t find your centre until you add or restore one. Booked appointments stay.',
+    archiveMessage:
+      'Patients will no longer see or book it. Its booked appointments stay, and you can restore it at any time.',
+    archiveLastMessage:
+      'This is your only service, so patients won’t find your centre until you add or restore one. Booked appointments stay.',
     archiveConfirm: 'Archive',
   },
   staff: {
@@ -108,7 +110,8 @@ export const centreEditor = {
     coordinatesOutOfRange: 'Latitude is from −90 to 90, and longitude from −180 to 180.',
     useCurrent: 'Use my current location',
     denied: 'Location is off for Esen. Turn it on, or paste the coordinates.',
-    imprecise: 'We couldn’t get your exact position. Turn on precise location, or paste the coordinates.',
+    imprecise:
+      'We couldn’t get your exact position. Turn on precise location, or paste the coordinates.',
   },
   photos: {
     title: 'Photos',

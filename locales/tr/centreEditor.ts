@@ -54,8 +54,10 @@ export const centreEditor: Translation<typeof english> = {
     pricePreview: 'Hastaların göreceği fiyat: {{price}}',
     archive: 'Hizmeti arşivle',
     archiveTitle: '{{name}} arşivlensin mi?',
-    archiveMessage: 'Hastalar bu hizmeti artık göremez ve randevu alamaz. Alınmış randevular korunur; hizmeti dilediğiniz zaman geri alabilirsiniz.',
-    archiveLastMessage: 'Başka hizmetiniz olmadığı için yenisini ekleyene kadar merkeziniz yayından kalkar. Alınmış randevular korunur.',
+    archiveMessage:
+      'Hastalar bu hizmeti artık göremez ve randevu alamaz. Alınmış randevular korunur; hizmeti dilediğiniz zaman geri alabilirsiniz.',
+    archiveLastMessage:
+      'Başka hizmetiniz olmadığı için yenisini ekleyene kadar merkeziniz yayından kalkar. Alınmış randevular korunur.',
     archiveConfirm: 'Arşivle',
   },
   staff: {
@@ -107,7 +109,8 @@ export const centreEditor: Translation<typeof english> = {
     district: 'İlçe (isteğe bağlı)',
     city: 'İl',
     coordinates: 'Koordinatlar',
-    coordinatesHint: 'Harita uygulamasında girişinize basılı tutun, çıkan iki sayıyı buraya yapıştırın.',
+    coordinatesHint:
+      'Harita uygulamasında girişinize basılı tutun, çıkan iki sayıyı buraya yapıştırın.',
     coordinatesInvalid: 'Önce enlemi, sonra boylamı girin. Örnek: 40.9782, 29.0431',
     coordinatesOutOfRange: 'Enlem −90 ile 90, boylam −180 ile 180 arasında olmalı.',
     useCurrent: 'Şu anki konumumu kullan',
@@ -119,7 +122,8 @@ export const centreEditor: Translation<typeof english> = {
     add: 'Fotoğraf ekle',
     note: 'Bu fotoğrafları herkes görebilir, hastaların göründüğü kareleri eklemeyin. En fazla {{count}} fotoğraf ekleyebilirsiniz.',
     emptyTitle: 'Henüz fotoğraf yok',
-    emptyMessage: 'Girişinizi ve odalarınızı gösterin. O zamana kadar profilinizde bir çizim yer alır.',
+    emptyMessage:
+      'Girişinizi ve odalarınızı gösterin. O zamana kadar profilinizde bir çizim yer alır.',
     cover: 'Kapak',
     makeCover: 'Kapak fotoğrafı yap',
     remove: 'Fotoğrafı sil',

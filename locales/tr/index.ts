@@ -2,6 +2,8 @@ export { account } from './account';
 export { articles } from './articles';
 export { attachments } from './attachments';
 export { auth } from './auth';
+export { centreEditor } from './centreEditor';
+export { centres } from './centres';
 export { cities } from './cities';
 export { common } from './common';
 export { consent } from './consent';

@@ -14,7 +14,10 @@ function roundDegrees(degrees: number): number {
   return Math.round(degrees * 100) / 100;
 }
 
-function getCurrentPosition(accuracy: Location.Accuracy, timeoutMs: number): Promise<Location.LocationObject | null> {
+function getCurrentPosition(
+  accuracy: Location.Accuracy,
+  timeoutMs: number,
+): Promise<Location.LocationObject | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, timeoutMs, null);
     // The request rejects when location services are switched off.

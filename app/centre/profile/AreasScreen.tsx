@@ -12,7 +12,11 @@ import { CentreLoader, EditorForm } from './EditorLayout';
 
 export function AreasScreen() {
   const { t } = useTranslation('centreEditor');
-  return <CentreLoader title={t('areas.title')}>{(centre) => <AreasForm centre={centre} />}</CentreLoader>;
+  return (
+    <CentreLoader title={t('areas.title')}>
+      {(centre) => <AreasForm centre={centre} />}
+    </CentreLoader>
+  );
 }
 
 function AreasForm({ centre }: { centre: ManagedCentre }) {
@@ -45,7 +49,12 @@ function AreasForm({ centre }: { centre: ManagedCentre }) {
         {(areas) => (
           <ChipGroup>
             {areas.map((area) => (
-              <AreaChip key={area.id} area={area} selected={areaIds.includes(area.id)} onPress={() => toggleArea(area)} />
+              <AreaChip
+                key={area.id}
+                area={area}
+                selected={areaIds.includes(area.id)}
+                onPress={() => toggleArea(area)}
+              />
             ))}
           </ChipGroup>
         )}

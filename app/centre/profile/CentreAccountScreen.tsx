@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, LargeHeader, ListGroup, ListRow, QueryView, Screen, ScrollContent } from '@/components/ui';
+import {
+  Avatar,
+  LargeHeader,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '@/components/ui';
 import { RefreshErrorNotice } from '@/components/ui/QueryView';
 import { useOwnCentre } from '@/hooks/useOwnCentre';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -16,7 +24,9 @@ export function CentreAccountScreen() {
   const query = useOwnCentre();
 
   return (
-    <Screen header={<LargeHeader eyebrow={user.centreName ?? undefined} title={t('overview.title')} />}>
+    <Screen
+      header={<LargeHeader eyebrow={user.centreName ?? undefined} title={t('overview.title')} />}
+    >
       <ScrollContent onRefresh={query.refetch}>
         <RefreshErrorNotice query={query} />
         {/* Outside the query's states, so that signing out never depends on it. */}

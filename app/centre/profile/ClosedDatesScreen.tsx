@@ -20,11 +20,17 @@ export function ClosedDatesScreen() {
   const closedDates = centre?.closedDates ?? [];
 
   function reopenRange({ first, last }: DateRange) {
-    save.mutate(closedDates.filter((date) => date < first || date > last), { onError });
+    save.mutate(
+      closedDates.filter((date) => date < first || date > last),
+      { onError },
+    );
   }
 
   return (
-    <EditorList title={t('closedDates.title')} addAction={{ label: t('closedDates.add'), onPress: () => setIsAdding(true) }}>
+    <EditorList
+      title={t('closedDates.title')}
+      addAction={{ label: t('closedDates.add'), onPress: () => setIsAdding(true) }}
+    >
       {closedDates.length > 0 ? (
         <ListGroup>
           {groupConsecutiveDates(closedDates).map((range) => (
@@ -36,7 +42,9 @@ export function ClosedDatesScreen() {
                   variant="tonal"
                   size="small"
                   label={t('closedDates.reopen')}
-                  accessibilityLabel={t('closedDates.reopenLabel', { dates: formatDateRange(range, language) })}
+                  accessibilityLabel={t('closedDates.reopenLabel', {
+                    dates: formatDateRange(range, language),
+                  })}
                   disabled={save.isPending}
                   onPress={() => reopenRange(range)}
                 />
@@ -45,9 +53,16 @@ export function ClosedDatesScreen() {
           ))}
         </ListGroup>
       ) : (
-        <EmptyState icon="calendar-clear-outline" tone="violet" title={t('closedDates.emptyTitle')} message={t('closedDates.emptyMessage')} />
+        <EmptyState
+          icon="calendar-clear-outline"
+          tone="violet"
+          title={t('closedDates.emptyTitle')}
+          message={t('closedDates.emptyMessage')}
+        />
       )}
-      {centre && isAdding && <ClosedDatesSheet centre={centre} onClose={() => setIsAdding(false)} />}
+      {centre && isAdding && (
+        <ClosedDatesSheet centre={centre} onClose={() => setIsAdding(false)} />
+      )}
     </EditorList>
   );
 }

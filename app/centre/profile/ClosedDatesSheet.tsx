@@ -9,7 +9,13 @@ import { useUpdateClosedDates } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
 import { formatIsoDate } from '@/utils/dates';
 
-export function ClosedDatesSheet({ centre, onClose }: { centre: ManagedCentre; onClose: () => void }) {
+export function ClosedDatesSheet({
+  centre,
+  onClose,
+}: {
+  centre: ManagedCentre;
+  onClose: () => void;
+}) {
   const { t } = useTranslation('centreEditor');
   const save = useUpdateClosedDates();
   const [first, setFirst] = useState(centre.today);
@@ -31,7 +37,13 @@ export function ClosedDatesSheet({ centre, onClose }: { centre: ManagedCentre; o
       onConfirm={() => save.mutate(closedDates, { onSuccess: onClose })}
       onClose={onClose}
     >
-      <DateTimeField mode="date" label={t('closedDates.first')} value={first} minimumDate={centre.today} onChange={setFirst} />
+      <DateTimeField
+        mode="date"
+        label={t('closedDates.first')}
+        value={first}
+        minimumDate={centre.today}
+        onChange={setFirst}
+      />
       <DateTimeField
         mode="date"
         label={t('closedDates.last')}

@@ -8,7 +8,11 @@ import { formatPosition } from '@/utils/geo';
 export function CurrentLocationButton({ onLocated }: { onLocated: (coordinates: string) => void }) {
   const { t } = useTranslation('centreEditor');
   const { location } = useDeviceServices();
-  const { mutate: readPosition, isPending, data: outcome } = useMutation({
+  const {
+    mutate: readPosition,
+    isPending,
+    data: outcome,
+  } = useMutation({
     async mutationFn() {
       if ((await location.requestPermission()) !== 'granted') return 'denied';
       const coordinates = await location.getPreciseCoordinates();
@@ -20,8 +24,17 @@ export function CurrentLocationButton({ onLocated }: { onLocated: (coordinates: 
 
   return (
     <>
-      <Button variant="tonal" size="small" icon="locate-outline" label={t('location.useCurrent')} loading={isPending} onPress={readPosition} />
-      {(outcome === 'denied' || outcome === 'imprecise') && <PermissionNotice message={t(`location.${outcome}`)} />}
+      <Button
+        variant="tonal"
+        size="small"
+        icon="locate-outline"
+        label={t('location.useCurrent')}
+        loading={isPending}
+        onPress={readPosition}
+      />
+      {(outcome === 'denied' || outcome === 'imprecise') && (
+        <PermissionNotice message={t(`location.${outcome}`)} />
+      )}
     </>
   );
 }

@@ -17,7 +17,13 @@ interface DayHoursCardProps {
   onCopyToWeekdays?: () => void;
 }
 
-export function DayHoursCard({ day, intervals, problem, onChange, onCopyToWeekdays }: DayHoursCardProps) {
+export function DayHoursCard({
+  day,
+  intervals,
+  problem,
+  onChange,
+  onCopyToWeekdays,
+}: DayHoursCardProps) {
   const { t } = useTranslation(['centreEditor', 'centres']);
   const isOpen = intervals.length > 0;
   const addInterval = () => onChange([...intervals, suggestNextInterval(intervals)]);
@@ -33,14 +39,20 @@ export function DayHoursCard({ day, intervals, problem, onChange, onCopyToWeekda
             {t('centres:closed')}
           </Text>
         )}
-        <Switch label={day} value={isOpen} onChange={() => (isOpen ? onChange([]) : addInterval())} />
+        <Switch
+          label={day}
+          value={isOpen}
+          onChange={() => (isOpen ? onChange([]) : addInterval())}
+        />
       </Row>
       {intervals.map((interval, index) => (
         <IntervalRow
           key={index}
           day={day}
           interval={interval}
-          onChange={(changed) => onChange(intervals.map((item, itemIndex) => (itemIndex === index ? changed : item)))}
+          onChange={(changed) =>
+            onChange(intervals.map((item, itemIndex) => (itemIndex === index ? changed : item)))
+          }
           onRemove={() => onChange(intervals.filter((_, itemIndex) => itemIndex !== index))}
         />
       ))}
@@ -48,9 +60,16 @@ export function DayHoursCard({ day, intervals, problem, onChange, onCopyToWeekda
       {isOpen && (
         <Row wrap justify="space-between" gap={0}>
           {intervals.length < MAX_INTERVALS_PER_DAY && (
-            <TextLink icon="add" label={t('hours.addInterval')} accessibilityLabel={t('hours.addIntervalLabel', { day })} onPress={addInterval} />
+            <TextLink
+              icon="add"
+              label={t('hours.addInterval')}
+              accessibilityLabel={t('hours.addIntervalLabel', { day })}
+              onPress={addInterval}
+            />
           )}
-          {onCopyToWeekdays && <TextLink label={t('hours.copyToWeekdays')} onPress={onCopyToWeekdays} />}
+          {onCopyToWeekdays && (
+            <TextLink label={t('hours.copyToWeekdays')} onPress={onCopyToWeekdays} />
+          )}
         </Row>
       )}
     </Card>

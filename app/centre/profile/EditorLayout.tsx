@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, BackHeader, Button, DiscardGuard, ErrorNotice, QueryView, Screen, ScrollContent } from '@/components/ui';
+import {
+  type Action,
+  BackHeader,
+  Button,
+  DiscardGuard,
+  ErrorNotice,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '@/components/ui';
 import { showToast } from '@/context/toast';
 import { useOwnCentre } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
@@ -48,7 +57,14 @@ interface EditorFormProps extends PropsWithChildren {
 }
 
 /** A form that guards unsaved input, shows a failed save, and closes after a successful one. */
-export function EditorForm({ title, isDirty, save, isFinished, onSave, children }: EditorFormProps) {
+export function EditorForm({
+  title,
+  isDirty,
+  save,
+  isFinished,
+  onSave,
+  children,
+}: EditorFormProps) {
   const { t } = useTranslation(['centreEditor', 'common']);
   const navigation = useNavigation();
   const isSaved = save.isSuccess || Boolean(isFinished);

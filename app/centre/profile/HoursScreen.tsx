@@ -14,7 +14,11 @@ const MONDAY = '1';
 
 export function HoursScreen() {
   const { t } = useTranslation('centreEditor');
-  return <CentreLoader title={t('hours.title')}>{(centre) => <HoursForm savedHours={centre.hours} />}</CentreLoader>;
+  return (
+    <CentreLoader title={t('hours.title')}>
+      {(centre) => <HoursForm savedHours={centre.hours} />}
+    </CentreLoader>
+  );
 }
 
 function HoursForm({ savedHours }: { savedHours: WeeklyHours }) {
@@ -38,7 +42,9 @@ function HoursForm({ savedHours }: { savedHours: WeeklyHours }) {
 
   return (
     <EditorForm title={t('hours.title')} isDirty={editedHours !== null} save={save} onSave={submit}>
-      {WEEKDAYS.every((weekday) => !hours[weekday]?.length) && <Notice tone="warning" message={t('hours.allClosed')} />}
+      {WEEKDAYS.every((weekday) => !hours[weekday]?.length) && (
+        <Notice tone="warning" message={t('hours.allClosed')} />
+      )}
       {WEEKDAYS.map((weekday) => (
         <DayHoursCard
           key={weekday}

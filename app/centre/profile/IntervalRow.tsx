@@ -38,7 +38,12 @@ export function IntervalRow({ day, interval, onChange, onRemove }: IntervalRowPr
           <Text color="muted">–</Text>
           {renderBound('close')}
         </Row>
-        <IconButton icon="close" color="muted" label={t('hours.removeInterval', { day, interval: formatInterval(interval) })} onPress={onRemove} />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('hours.removeInterval', { day, interval: formatInterval(interval) })}
+          onPress={onRemove}
+        />
       </Row>
       {interval.close < interval.open && <IconText icon="moon-outline" text={t('hours.nextDay')} />}
       {editedBound && (

@@ -22,7 +22,12 @@ export function ListingCard({ centre }: { centre: ManagedCentre }) {
     <>
       {centre.missingRequirements.length > 0 && (
         <Card>
-          <Notice tone="warning" icon="eye-off" title={t('overview.missingTitle')} message={t('overview.missingMessage')} />
+          <Notice
+            tone="warning"
+            icon="eye-off"
+            title={t('overview.missingTitle')}
+            message={t('overview.missingMessage')}
+          />
           {centre.missingRequirements.map((requirement) => (
             <Button
               key={requirement}
@@ -35,7 +40,11 @@ export function ListingCard({ centre }: { centre: ManagedCentre }) {
         </Card>
       )}
       <Card padded={false} style={styles.card}>
-        <CentreCover name={centre.name} photoUrls={centre.photoUrls.slice(0, 1)} height={COVER_HEIGHT} />
+        <CentreCover
+          name={centre.name}
+          photoUrls={centre.photoUrls.slice(0, 1)}
+          height={COVER_HEIGHT}
+        />
         <Stack style={styles.details}>
           <Row wrap justify="space-between" gap="sm">
             <Stack gap="xxs" style={styles.name}>

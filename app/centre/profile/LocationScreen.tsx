@@ -15,7 +15,11 @@ import { CentreLoader, EditorForm } from './EditorLayout';
 
 export function LocationScreen() {
   const { t } = useTranslation('centreEditor');
-  return <CentreLoader title={t('location.title')}>{(centre) => <LocationForm centre={centre} />}</CentreLoader>;
+  return (
+    <CentreLoader title={t('location.title')}>
+      {(centre) => <LocationForm centre={centre} />}
+    </CentreLoader>
+  );
 }
 
 function LocationForm({ centre }: { centre: ManagedCentre }) {
@@ -30,12 +34,52 @@ function LocationForm({ centre }: { centre: ManagedCentre }) {
   const { data: preview } = schema.safeParse(useWatch({ control }));
 
   return (
-    <EditorForm title={t('location.title')} isDirty={formState.isDirty} save={save} onSave={handleSubmit((values) => save.mutate(values))}>
-      <FormTextField control={control} name="address" label={t('location.address')} autoComplete="street-address" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('district')} />
-      <FormTextField control={control} name="district" label={t('location.district')} autoCapitalize="words" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('coordinates')} />
-      <Controller control={control} name="city" render={({ field }) => <CityField label={t('location.city')} value={field.value} onChange={field.onChange} />} />
-      <FormTextField control={control} name="coordinates" label={t('location.coordinates')} hint={t('location.coordinatesHint')} keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus returnKeyType="done" />
-      <CurrentLocationButton onLocated={(coordinates) => setValue('coordinates', coordinates, { shouldDirty: true, shouldValidate: true })} />
+    <EditorForm
+      title={t('location.title')}
+      isDirty={formState.isDirty}
+      save={save}
+      onSave={handleSubmit((values) => save.mutate(values))}
+    >
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('location.address')}
+        autoComplete="street-address"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('district')}
+      />
+      <FormTextField
+        control={control}
+        name="district"
+        label={t('location.district')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('coordinates')}
+      />
+      <Controller
+        control={control}
+        name="city"
+        render={({ field }) => (
+          <CityField label={t('location.city')} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="coordinates"
+        label={t('location.coordinates')}
+        hint={t('location.coordinatesHint')}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="done"
+      />
+      <CurrentLocationButton
+        onLocated={(coordinates) =>
+          setValue('coordinates', coordinates, { shouldDirty: true, shouldValidate: true })
+        }
+      />
       {preview && <LocationCard centre={{ ...centre, ...preview }} />}
     </EditorForm>
   );

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CentrePhoto } from '@/components/centres/CentrePhoto';
-import { ActionSheet, Badge, ConfirmSheet, Icon, type SheetAction, Touchable } from '@/components/ui';
+import {
+  ActionSheet,
+  Badge,
+  ConfirmSheet,
+  Icon,
+  type SheetAction,
+  Touchable,
+} from '@/components/ui';
 import { radius, spacing } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -24,19 +31,37 @@ export function PhotoTile({ photo, label, isCover }: PhotoTileProps) {
   const onError = useErrorToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const coverAction: SheetAction = { icon: 'image-outline', label: t('photos.makeCover'), onPress: () => setCover.mutate(photo.id, { onError }) };
-  const removeAction: SheetAction = { icon: 'trash-outline', label: t('photos.remove'), destructive: true, onPress: () => setOpenSheet('removal') };
+  const coverAction: SheetAction = {
+    icon: 'image-outline',
+    label: t('photos.makeCover'),
+    onPress: () => setCover.mutate(photo.id, { onError }),
+  };
+  const removeAction: SheetAction = {
+    icon: 'trash-outline',
+    label: t('photos.remove'),
+    destructive: true,
+    onPress: () => setOpenSheet('removal'),
+  };
 
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setOpenSheet('menu')} style={[styles.tile, isCover && styles.coverTile]}>
+      <Touchable
+        aria-label={label}
+        onPress={() => setOpenSheet('menu')}
+        style={[styles.tile, isCover && styles.coverTile]}
+      >
         <CentrePhoto url={photo.url} />
         {isCover ? <Badge tone="accent" label={t('photos.cover')} /> : <View />}
         <View style={styles.menuMark}>
           <Icon name="ellipsis-horizontal" size={16} />
         </View>
       </Touchable>
-      <ActionSheet visible={openSheet === 'menu'} title={label} actions={isCover ? [removeAction] : [coverAction, removeAction]} onClose={closeSheet} />
+      <ActionSheet
+        visible={openSheet === 'menu'}
+        title={label}
+        actions={isCover ? [removeAction] : [coverAction, removeAction]}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         destructive
         visible={openSheet === 'removal'}

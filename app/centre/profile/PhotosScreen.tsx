@@ -31,24 +31,47 @@ export function PhotosScreen() {
   return (
     <EditorList
       title={t('photos.title')}
-      addAction={{ label: t('photos.add'), loading: upload.isPending, disabled: remainingCount <= 0, onPress: () => setIsChoosingSource(true) }}
+      addAction={{
+        label: t('photos.add'),
+        loading: upload.isPending,
+        disabled: remainingCount <= 0,
+        onPress: () => setIsChoosingSource(true),
+      }}
     >
       <IconText icon="globe-outline" text={t('photos.note', { count: MAX_CENTRE_PHOTOS })} />
       {photos.length > 0 ? (
         <Row wrap justify="space-between" gap={0} style={styles.grid}>
           {photos.map((photo, index) => (
-            <PhotoTile key={photo.id} photo={photo} isCover={index === 0} label={t('centres:profile.photo', { position: index + 1, total: photos.length })} />
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              isCover={index === 0}
+              label={t('centres:profile.photo', { position: index + 1, total: photos.length })}
+            />
           ))}
         </Row>
       ) : (
-        <EmptyState icon="images-outline" tone="rose" title={t('photos.emptyTitle')} message={t('photos.emptyMessage')} />
+        <EmptyState
+          icon="images-outline"
+          tone="rose"
+          title={t('photos.emptyTitle')}
+          message={t('photos.emptyMessage')}
+        />
       )}
       <ActionSheet
         visible={isChoosingSource}
         title={t('photos.add')}
         actions={[
-          { icon: 'camera-outline', label: t('attachments:sources.camera'), onPress: () => void addPhotos('camera') },
-          { icon: 'images-outline', label: t('attachments:sources.library'), onPress: () => void addPhotos('library') },
+          {
+            icon: 'camera-outline',
+            label: t('attachments:sources.camera'),
+            onPress: () => void addPhotos('camera'),
+          },
+          {
+            icon: 'images-outline',
+            label: t('attachments:sources.library'),
+            onPress: () => void addPhotos('library'),
+          },
         ]}
         onClose={() => setIsChoosingSource(false)}
       />

@@ -4,14 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormTextField, IconText, Row, SegmentedControl, Stack } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ServiceInput } from '@/types/generated';
-import { CURRENCIES, parsePriceRange, PRICING_KINDS, type ServiceFields } from '@/utils/centreSchemas';
+import {
+  CURRENCIES,
+  parsePriceRange,
+  PRICING_KINDS,
+  type ServiceFields,
+} from '@/utils/centreSchemas';
 import { formatPriceRange } from '@/utils/money';
 
-export function PriceFields({ form }: { form: UseFormReturn<ServiceFields, unknown, ServiceInput> }) {
+export function PriceFields({
+  form,
+}: {
+  form: UseFormReturn<ServiceFields, unknown, ServiceInput>;
+}) {
   const { t } = useTranslation('centreEditor');
   const language = useLanguage();
   const { control, setFocus } = form;
-  const [pricing, minText, maxText, currency] = useWatch({ control, name: ['pricing', 'priceMin', 'priceMax', 'currency'] });
+  const [pricing, minText, maxText, currency] = useWatch({
+    control,
+    name: ['pricing', 'priceMin', 'priceMax', 'currency'],
+  });
   const { priceMin, priceMax } = parsePriceRange({ pricing, priceMin: minText, priceMax: maxText });
 
   return (
@@ -22,7 +34,10 @@ export function PriceFields({ form }: { form: UseFormReturn<ServiceFields, unkno
           name="pricing"
           render={({ field }) => (
             <SegmentedControl
-              options={PRICING_KINDS.map((value) => ({ value, label: t(`services.pricing.${value}`) }))}
+              options={PRICING_KINDS.map((value) => ({
+                value,
+                label: t(`services.pricing.${value}`),
+              }))}
               value={field.value}
               onChange={field.onChange}
             />
@@ -33,24 +48,44 @@ export function PriceFields({ form }: { form: UseFormReturn<ServiceFields, unkno
         <>
           <Row align="flex-start">
             <Stack fill>
-              <FormTextField control={control} name="priceMin" label={t('services.priceMin')} inputMode="decimal" returnKeyType="next" onSubmitEditing={() => setFocus('priceMax')} />
+              <FormTextField
+                control={control}
+                name="priceMin"
+                label={t('services.priceMin')}
+                inputMode="decimal"
+                returnKeyType="next"
+                onSubmitEditing={() => setFocus('priceMax')}
+              />
             </Stack>
             <Stack fill>
-              <FormTextField control={control} name="priceMax" label={t('services.priceMax')} placeholder={t('services.priceMaxPlaceholder')} inputMode="decimal" returnKeyType="done" />
+              <FormTextField
+                control={control}
+                name="priceMax"
+                label={t('services.priceMax')}
+                placeholder={t('services.priceMaxPlaceholder')}
+                inputMode="decimal"
+                returnKeyType="done"
+              />
             </Stack>
           </Row>
           <Controller
             control={control}
             name="currency"
             render={({ field }) => (
-              <SegmentedControl options={CURRENCIES.map((value) => ({ value, label: value }))} value={field.value} onChange={field.onChange} />
+              <SegmentedControl
+                options={CURRENCIES.map((value) => ({ value, label: value }))}
+                value={field.value}
+                onChange={field.onChange}
+              />
             )}
           />
           {priceMin !== null && priceMax !== null && Number(priceMin) <= Number(priceMax) && (
             <IconText
               icon="eye-outline"
               color="secondary"
-              text={t('services.pricePreview', { price: formatPriceRange(priceMin, priceMax, currency, language) })}
+              text={t('services.pricePreview', {
+                price: formatPriceRange(priceMin, priceMax, currency, language),
+              })}
             />
           )}
         </>

@@ -11,11 +11,23 @@ interface RemovalButtonProps {
 }
 
 /** A destructive action that asks first, and keeps its sheet open if it fails. */
-export function RemovalButton({ label, icon, confirmation, removal, onConfirm }: RemovalButtonProps) {
+export function RemovalButton({
+  label,
+  icon,
+  confirmation,
+  removal,
+  onConfirm,
+}: RemovalButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button variant="destructiveTonal" size="small" icon={icon} label={label} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant="destructiveTonal"
+        size="small"
+        icon={icon}
+        label={label}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         {...confirmation}
         destructive

@@ -17,13 +17,24 @@ import { CentreLoader, EditorForm } from './EditorLayout';
 import { PriceFields } from './PriceFields';
 import { RemovalButton } from './RemovalButton';
 
-const NEW_SERVICE: Omit<ServiceFields, 'areaId'> = { name: '', duration: '30', pricing: 'range', priceMin: '', priceMax: '', currency: 'TRY' };
+const NEW_SERVICE: Omit<ServiceFields, 'areaId'> = {
+  name: '',
+  duration: '30',
+  pricing: 'range',
+  priceMin: '',
+  priceMax: '',
+  currency: 'TRY',
+};
 
 export function ServiceFormScreen({ route }: ScreenProps<'CentreServiceForm'>) {
   const { t } = useTranslation('centreEditor');
   const { serviceId } = route.params;
   const title = t(serviceId ? 'services.edit' : 'services.add');
-  return <CentreLoader title={title}>{(centre) => <ServiceForm title={title} centre={centre} serviceId={serviceId} />}</CentreLoader>;
+  return (
+    <CentreLoader title={title}>
+      {(centre) => <ServiceForm title={title} centre={centre} serviceId={serviceId} />}
+    </CentreLoader>
+  );
 }
 
 interface ServiceFormProps {
@@ -43,13 +54,28 @@ function ServiceForm({ title, centre, serviceId }: ServiceFormProps) {
   const service = centre.services.find(({ id }) => id === serviceId);
   const form = useForm({
     resolver: zodResolver(createServiceSchema(t)),
-    defaultValues: service ? toServiceFields(service, language) : { ...NEW_SERVICE, areaId: centre.areaIds[0] },
+    defaultValues: service
+      ? toServiceFields(service, language)
+      : { ...NEW_SERVICE, areaId: centre.areaIds[0] ?? '' },
   });
   const { control, formState, handleSubmit, setFocus } = form;
 
   return (
-    <EditorForm title={title} isDirty={formState.isDirty} save={save} isFinished={archive.isSuccess} onSave={handleSubmit((values) => save.mutate(values))}>
-      <FormTextField control={control} name="name" label={t('services.name')} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('duration')} />
+    <EditorForm
+      title={title}
+      isDirty={formState.isDirty}
+      save={save}
+      isFinished={archive.isSuccess}
+      onSave={handleSubmit((values) => save.mutate(values))}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('services.name')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('duration')}
+      />
       {areas.length > 1 && (
         <Field label={t('services.area')}>
           <Controller
@@ -58,14 +84,28 @@ function ServiceForm({ title, centre, serviceId }: ServiceFormProps) {
             render={({ field }) => (
               <ChipGroup>
                 {areas.map((area) => (
-                  <AreaChip key={area.id} role="radio" area={area} selected={area.id === field.value} onPress={() => field.onChange(area.id)} />
+                  <AreaChip
+                    key={area.id}
+                    role="radio"
+                    area={area}
+                    selected={area.id === field.value}
+                    onPress={() => field.onChange(area.id)}
+                  />
                 ))}
               </ChipGroup>
             )}
           />
         </Field>
       )}
-      <FormTextField control={control} name="duration" label={t('services.duration')} suffix={t('services.durationUnit')} inputMode="numeric" returnKeyType="next" onSubmitEditing={() => setFocus('priceMin')} />
+      <FormTextField
+        control={control}
+        name="duration"
+        label={t('services.duration')}
+        suffix={t('services.durationUnit')}
+        inputMode="numeric"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('priceMin')}
+      />
       <PriceFields form={form} />
       {service && (
         <RemovalButton
@@ -73,7 +113,11 @@ function ServiceForm({ title, centre, serviceId }: ServiceFormProps) {
           label={t('services.archive')}
           confirmation={{
             title: t('services.archiveTitle', { name: service.name }),
-            message: t(centre.services.length > 1 ? 'services.archiveMessage' : 'services.archiveLastMessage'),
+            message: t(
+              centre.services.length > 1
+                ? 'services.archiveMessage'
+                : 'services.archiveLastMessage',
+            ),
             confirmLabel: t('services.archiveConfirm'),
           }}
           removal={archive}

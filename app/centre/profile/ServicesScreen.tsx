@@ -16,11 +16,23 @@ export function ServicesScreen({ navigation }: ScreenProps<'CentreServices'>) {
   const openForm = (serviceId?: string) => navigation.navigate('CentreServiceForm', { serviceId });
 
   return (
-    <EditorList title={t('services.title')} addAction={{ label: t('services.add'), onPress: openForm }}>
+    <EditorList
+      title={t('services.title')}
+      addAction={{ label: t('services.add'), onPress: openForm }}
+    >
       {services.length === 0 && (
-        <EmptyState compact={archivedServices.length > 0} icon="pricetags-outline" title={t('services.emptyTitle')} message={t('services.emptyMessage')} />
+        <EmptyState
+          compact={archivedServices.length > 0}
+          icon="pricetags-outline"
+          title={t('services.emptyTitle')}
+          message={t('services.emptyMessage')}
+        />
       )}
-      <ServiceGroups showsChevrons services={services} onPress={(service) => openForm(service.id)} />
+      <ServiceGroups
+        showsChevrons
+        services={services}
+        onPress={(service) => openForm(service.id)}
+      />
       {archivedServices.length > 0 && (
         <ListGroup title={t('services.archivedTitle')}>
           {archivedServices.map((service) => (

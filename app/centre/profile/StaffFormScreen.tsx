@@ -37,10 +37,39 @@ function StaffForm({ title, member }: { title: string; member?: CentreStaff }) {
   const submit = handleSubmit((values) => save.mutate(values));
 
   return (
-    <EditorForm title={title} isDirty={formState.isDirty} save={save} isFinished={removal.isSuccess} onSave={submit}>
-      <FormTextField control={control} name="fullName" label={t('staff.fullName')} autoCapitalize="words" autoCorrect={false} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('title')} />
-      <FormTextField control={control} name="title" label={t('staff.professionalTitle')} placeholder={t('staff.titlePlaceholder')} autoCorrect={false} returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('specialty')} />
-      <FormTextField control={control} name="specialty" label={t('staff.specialty')} returnKeyType="done" />
+    <EditorForm
+      title={title}
+      isDirty={formState.isDirty}
+      save={save}
+      isFinished={removal.isSuccess}
+      onSave={submit}
+    >
+      <FormTextField
+        control={control}
+        name="fullName"
+        label={t('staff.fullName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('title')}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('staff.professionalTitle')}
+        placeholder={t('staff.titlePlaceholder')}
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('specialty')}
+      />
+      <FormTextField
+        control={control}
+        name="specialty"
+        label={t('staff.specialty')}
+        returnKeyType="done"
+      />
       {member && (
         <RemovalButton
           icon="trash-outline"

@@ -17,7 +17,12 @@ export function StaffScreen({ navigation }: ScreenProps<'CentreStaff'>) {
       {staff.length > 0 ? (
         <StaffList staff={staff} onPress={(member) => openForm(member.id)} />
       ) : (
-        <EmptyState icon="people-outline" tone="violet" title={t('staff.emptyTitle')} message={t('staff.emptyMessage')} />
+        <EmptyState
+          icon="people-outline"
+          tone="violet"
+          title={t('staff.emptyTitle')}
+          message={t('staff.emptyMessage')}
+        />
       )}
     </EditorList>
   );

@@ -24,7 +24,12 @@ export function CentreComparisonScreen({ navigation, route }: ScreenProps<'Centr
           style={styles.heading}
         >
           <CentreAvatar name={name} photoUrl={photoUrls[0]} />
-          <Text variant="metadataStrong" color="accent" numberOfLines={3} maxFontSizeMultiplier={maxFontScales.fixedContainer}>
+          <Text
+            variant="metadataStrong"
+            color="accent"
+            numberOfLines={3}
+            maxFontSizeMultiplier={maxFontScales.fixedContainer}
+          >
             {name}
           </Text>
         </Touchable>

@@ -4,7 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { LocationCard } from '@/components/centres/LocationCard';
 import { ReportSheet, type ReportTarget } from '@/components/reports/ReportSheet';
-import { BackHeader, Button, IconButton, Notice, QueryFallback, Row, Screen, ScrollContent, SectionHeader, Skeleton, SkeletonGroup } from '@/components/ui';
+import {
+  BackHeader,
+  Button,
+  IconButton,
+  Notice,
+  QueryFallback,
+  Row,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { RefreshErrorNotice } from '@/components/ui/QueryView';
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import { useCentre } from '@/hooks/useCentres';
@@ -36,7 +48,8 @@ export function CentreProfileScreen({ navigation, route }: ScreenProps<'CentrePr
   }
 
   const hasActions = isPatient && centre.isListed;
-  const openBooking = (serviceId?: string) => navigation.navigate('Booking', { centreId, serviceId });
+  const openBooking = (serviceId?: string) =>
+    navigation.navigate('Booking', { centreId, serviceId });
   const footer = hasActions && (
     <Row gap="sm">
       <IconButton
@@ -47,7 +60,12 @@ export function CentreProfileScreen({ navigation, route }: ScreenProps<'CentrePr
         disabled={isOpeningThread}
         onPress={() => openThread({ centreId })}
       />
-      <Button variant="tonal" label={t('profile.requestQuote')} style={styles.action} onPress={() => navigation.navigate('NewRequest', { centreId })} />
+      <Button
+        variant="tonal"
+        label={t('profile.requestQuote')}
+        style={styles.action}
+        onPress={() => navigation.navigate('NewRequest', { centreId })}
+      />
       <Button label={t('profile.book')} style={styles.action} onPress={openBooking} />
     </Row>
   );

@@ -37,7 +37,13 @@ export function CentreReviewsScreen({ route }: ScreenProps<'CentreReviews'>) {
         empty={<NoReviews />}
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
-      {reply && <ReplySheet key={reply.review.id} {...reply} onClose={() => setReply({ ...reply, visible: false })} />}
+      {reply && (
+        <ReplySheet
+          key={reply.review.id}
+          {...reply}
+          onClose={() => setReply({ ...reply, visible: false })}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CentreResultCard } from '@/components/centres/CentreResultCard';
 import { LocationPrompt } from '@/components/centres/LocationPrompt';
-import { BackHeader, Button, EmptyState, QueryList, Row, Screen, SearchField } from '@/components/ui';
+import {
+  BackHeader,
+  Button,
+  EmptyState,
+  QueryList,
+  Row,
+  Screen,
+  SearchField,
+} from '@/components/ui';
 import { MAX_COMPARED_CENTRES, MAX_SEARCH_LENGTH, MIN_COMPARED_CENTRES } from '@/constants/centres';
 import { showToast } from '@/context/toast';
 import { useCentreSearch } from '@/hooks/useCentreSearch';
@@ -57,7 +65,9 @@ export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSea
       <Button
         fill
         disabled={!canCompare}
-        label={canCompare ? t('compare.action', { count: comparedIds.length }) : t('compare.pickAnother')}
+        label={
+          canCompare ? t('compare.action', { count: comparedIds.length }) : t('compare.pickAnother')
+        }
         onPress={() => navigation.navigate('CentreComparison', { centreIds: comparedIds })}
       />
     </Row>

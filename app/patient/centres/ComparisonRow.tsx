@@ -38,14 +38,17 @@ export function ComparisonRow({ label, centreNames, columns }: ComparisonRowProp
                 accessible
                 role="group"
                 aria-label={t('compare.cellLabel', {
-                  name: centreNames[columnIndex],
+                  name: centreNames[columnIndex] ?? '',
                   value: detail ? `${value}, ${detail}` : value,
                 })}
                 gap={0}
               >
                 <Row gap="xs">
                   {isRating && <Icon name="star" size={14} color="star" />}
-                  <Text variant={isAbsent ? 'metadata' : 'metadataStrong'} color={isAbsent ? 'muted' : 'text'}>
+                  <Text
+                    variant={isAbsent ? 'metadata' : 'metadataStrong'}
+                    color={isAbsent ? 'muted' : 'text'}
+                  >
                     {value}
                   </Text>
                 </Row>

@@ -19,7 +19,10 @@ export function ComparisonTable({ centres }: { centres: CentreProfile[] }) {
   const centreNames = centres.map((centre) => centre.name);
   const { shared, remaining } = compareServices(centres.map((centre) => centre.services));
 
-  function renderRow(label: string, getCell: (centre: CentreProfile, index: number) => ComparisonCell) {
+  function renderRow(
+    label: string,
+    getCell: (centre: CentreProfile, index: number) => ComparisonCell,
+  ) {
     const columns = centres.map((centre, index) => [getCell(centre, index)]);
     return <ComparisonRow key={label} label={label} centreNames={centreNames} columns={columns} />;
   }
@@ -30,7 +33,11 @@ export function ComparisonTable({ centres }: { centres: CentreProfile[] }) {
         {renderRow(t('common:rating'), ({ ratingAvg: rating, reviewCount: count }) =>
           rating === null
             ? { value: t('common:noReviews'), isAbsent: true }
-            : { value: t('common:ratingValue', { rating }), detail: t('reviewCount', { count }), isRating: true },
+            : {
+                value: t('common:ratingValue', { rating }),
+                detail: t('reviewCount', { count }),
+                isRating: true,
+              },
         )}
         {renderRow(t('compare.location'), (centre) => ({
           value: centre.district || centre.city,
@@ -73,7 +80,10 @@ export function ComparisonTable({ centres }: { centres: CentreProfile[] }) {
           <ComparisonRow
             centreNames={centreNames}
             columns={remaining.map((services) =>
-              services.map((service) => ({ value: service.name, detail: formatServicePrice(service) })),
+              services.map((service) => ({
+                value: service.name,
+                detail: formatServicePrice(service),
+              })),
             )}
           />
         </ListGroup>

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CentreCover } from '@/components/centres/CentreCover';
@@ -38,14 +43,41 @@ export function CoverScrollView({ centre, onRefresh, children }: CoverScrollView
   return (
     <>
       <View style={[styles.backButton, { top: insets.top + spacing.xs }]}>
-        <IconButton variant="surface" icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
+        <IconButton
+          variant="surface"
+          icon="chevron-back"
+          label={t('back')}
+          onPress={() => navigation.goBack()}
+        />
       </View>
-      <Animated.ScrollView refreshControl={refreshControl} scrollEventThrottle={16} onScroll={handleScroll}>
-        <CentreCover name={centre.name} photoUrls={centre.photoUrls} height={COVER_HEIGHT + insets.top} />
-        <Stack style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</Stack>
+      <Animated.ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
+      >
+        <CentreCover
+          name={centre.name}
+          photoUrls={centre.photoUrls}
+          height={COVER_HEIGHT + insets.top}
+        />
+        <Stack style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+          {children}
+        </Stack>
       </Animated.ScrollView>
-      <Animated.View aria-hidden style={[styles.bar, { paddingTop: insets.top, height: insets.top + sizes.header }, barStyle]}>
-        <Text variant="navigation" align="center" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.largeText}>
+      <Animated.View
+        aria-hidden
+        style={[
+          styles.bar,
+          { paddingTop: insets.top, height: insets.top + sizes.header },
+          barStyle,
+        ]}
+      >
+        <Text
+          variant="navigation"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.largeText}
+        >
           {centre.name}
         </Text>
       </Animated.View>

@@ -6,7 +6,13 @@ import { IconText, ListGroup, ListRow, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { CentreProfile } from '@/types/generated';
-import { formatDateRange, formatInterval, formatWeekday, groupConsecutiveDates, WEEKDAYS } from '@/utils/openingHours';
+import {
+  formatDateRange,
+  formatInterval,
+  formatWeekday,
+  groupConsecutiveDates,
+  WEEKDAYS,
+} from '@/utils/openingHours';
 
 export function HoursTab({ centre }: { centre: CentreProfile }) {
   const { t } = useTranslation('centres');
@@ -23,11 +29,22 @@ export function HoursTab({ centre }: { centre: CentreProfile }) {
           const dayName = formatWeekday(weekday, language);
           const variant = isToday ? 'cardTitle' : 'body';
           return (
-            <Row key={weekday} accessible align="flex-start" justify="space-between" style={styles.day}>
+            <Row
+              key={weekday}
+              accessible
+              align="flex-start"
+              justify="space-between"
+              style={styles.day}
+            >
               <Text variant={variant} color={isToday ? 'accent' : 'text'}>
                 {isToday ? `${dayName} · ${t('today')}` : dayName}
               </Text>
-              <Text variant={variant} color={intervals ? 'text' : 'muted'} align="right" style={styles.times}>
+              <Text
+                variant={variant}
+                color={intervals ? 'text' : 'muted'}
+                align="right"
+                style={styles.times}
+              >
                 {intervals?.map(formatInterval).join('\n') ?? t('closed')}
               </Text>
             </Row>
@@ -38,7 +55,12 @@ export function HoursTab({ centre }: { centre: CentreProfile }) {
       {centre.closedDates.length > 0 && (
         <ListGroup title={t('profile.closedDates')}>
           {groupConsecutiveDates(centre.closedDates).map((range) => (
-            <ListRow key={range.first} icon="calendar-clear-outline" tone="warning" title={formatDateRange(range, language)} />
+            <ListRow
+              key={range.first}
+              icon="calendar-clear-outline"
+              tone="warning"
+              title={formatDateRange(range, language)}
+            />
           ))}
         </ListGroup>
       )}

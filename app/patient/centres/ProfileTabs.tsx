@@ -29,13 +29,23 @@ export function ProfileTabs({ centre, onBookService, onReportReview }: ProfileTa
           <IconText icon="information-circle-outline" text={t('profile.priceNote')} />
         </>
       ) : (
-        <EmptyState compact icon="pricetags-outline" title={t('profile.noServicesTitle')} message={t('profile.noServicesMessage')} />
+        <EmptyState
+          compact
+          icon="pricetags-outline"
+          title={t('profile.noServicesTitle')}
+          message={t('profile.noServicesMessage')}
+        />
       ),
     staff:
       centre.staff.length > 0 ? (
         <StaffList staff={centre.staff} />
       ) : (
-        <EmptyState compact icon="people-outline" title={t('profile.noStaffTitle')} message={t('profile.noStaffMessage')} />
+        <EmptyState
+          compact
+          icon="people-outline"
+          title={t('profile.noStaffTitle')}
+          message={t('profile.noStaffMessage')}
+        />
       ),
     hours: <HoursTab centre={centre} />,
     reviews: <ReviewsTab centre={centre} onReport={onReportReview} />,
@@ -43,7 +53,11 @@ export function ProfileTabs({ centre, onBookService, onReportReview }: ProfileTa
 
   return (
     <>
-      <SegmentedControl options={TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))} value={tab} onChange={setTab} />
+      <SegmentedControl
+        options={TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
       {contentByTab[tab]}
     </>
   );

@@ -3,7 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { BottomSheet, Button, ErrorNotice, FormTextField, RatingStars, Stack, Text } from '@/components/ui';
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  FormTextField,
+  RatingStars,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { MAX_REPLY_LENGTH } from '@/constants/centres';
 import { showToast } from '@/context/toast';
 import { useReplyToReview } from '@/hooks/useOwnCentre';
@@ -25,9 +33,15 @@ export function ReplySheet({ review, visible, onClose }: ReplySheetProps) {
       .string()
       .trim()
       .min(1, t('reviews.replyRequired'))
-      .refine((text) => countCodePoints(text) <= MAX_REPLY_LENGTH, t('reviews.replyTooLong', { count: MAX_REPLY_LENGTH })),
+      .refine(
+        (text) => countCodePoints(text) <= MAX_REPLY_LENGTH,
+        t('reviews.replyTooLong', { count: MAX_REPLY_LENGTH }),
+      ),
   });
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { text: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { text: '' },
+  });
   const submit = handleSubmit((body) =>
     reply.mutate(body, {
       onSuccess() {
@@ -52,7 +66,14 @@ export function ReplySheet({ review, visible, onClose }: ReplySheetProps) {
           </Text>
         ) : null}
       </Stack>
-      <FormTextField multiline control={control} name="text" label={t('reviews.replyLabel')} hint={t('reviews.replyHint')} characterLimit={MAX_REPLY_LENGTH} />
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('reviews.replyLabel')}
+        hint={t('reviews.replyHint')}
+        characterLimit={MAX_REPLY_LENGTH}
+      />
       <ErrorNotice error={reply.error} />
     </BottomSheet>
   );

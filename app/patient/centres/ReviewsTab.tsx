@@ -29,7 +29,9 @@ export function ReviewsTab({ centre, onReport }: ReviewsTabProps) {
         {(pages) =>
           flattenPages(pages)
             .slice(0, PREVIEW_REVIEW_COUNT)
-            .map((review) => <ReviewCard key={review.id} review={review} onReport={() => onReport(review.id)} />)
+            .map((review) => (
+              <ReviewCard key={review.id} review={review} onReport={() => onReport(review.id)} />
+            ))
         }
       </QueryView>
       {centre.reviewCount > PREVIEW_REVIEW_COUNT && (

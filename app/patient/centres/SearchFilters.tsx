@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { getAreaAppearance } from '@/components/areas';
 import { CitySheet } from '@/components/cities/CitySheet';
-import { ActionSheet, BottomSheet, Chip, ChipGroup, ListRow, QueryView, Stack } from '@/components/ui';
+import {
+  ActionSheet,
+  BottomSheet,
+  Chip,
+  ChipGroup,
+  ListRow,
+  QueryView,
+  Stack,
+} from '@/components/ui';
 import { useArea, useAreas, useLocalizedName } from '@/hooks/useAreas';
 import type { CentreSearch } from '@/types/generated';
 
@@ -53,7 +61,11 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps) {
         {renderChip('city', t('search.city'), filters.city ?? '')}
         {renderChip('minRating', t('search.rating'), describeRating(filters.minRating ?? 0))}
       </ChipGroup>
-      <BottomSheet visible={openFilter === 'areaId'} title={t('search.areaTitle')} onClose={closeSheet}>
+      <BottomSheet
+        visible={openFilter === 'areaId'}
+        title={t('search.areaTitle')}
+        onClose={closeSheet}
+      >
         <QueryView inline query={areasQuery}>
           {(areas) => (
             <Stack gap={0}>
@@ -70,7 +82,12 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps) {
           )}
         </QueryView>
       </BottomSheet>
-      <CitySheet visible={openFilter === 'city'} value="" onSelect={(city) => applyFilter({ city })} onClose={closeSheet} />
+      <CitySheet
+        visible={openFilter === 'city'}
+        value=""
+        onSelect={(city) => applyFilter({ city })}
+        onClose={closeSheet}
+      />
       <ActionSheet
         visible={openFilter === 'minRating'}
         title={t('search.ratingTitle')}
