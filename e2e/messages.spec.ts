@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { navigateTo, openApp } from './support/app';
+import { reconnect, restartOffline } from './support/offline';
 import { chooseFiles, setDeviceState } from './support/device';
-import { createConversation, dropSocketFrames, fetchMessages, openThreadScreen, postMessage } from './support/messages';
+import {
+  createConversation,
+  dropSocketFrames,
+  fetchMessages,
+  openThreadScreen,
+  postMessage,
+} from './support/messages';
 import { expect, test } from './support/test';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -13,7 +20,9 @@ async function sendText(page: Page, text: string) {
   await getButton(page, 'Send').click();
 }
 
-test('acceptance 8: a voice message sent offline is pending, and sends on reconnect', async ({ page }) => {
+test('acceptance 8: a voice message sent offline is pending, and sends on reconnect', async ({
+  page,
+}) => {
   const { patient, staff, threadId } = await createConversation();
   await openThreadScreen(page, patient, threadId);
   await page.getByText('Start the conversation').waitFor();
@@ -28,10 +37,15 @@ test('acceptance 8: a voice message sent offline is pending, and sends on reconn
 
   await page.context().setOffline(false);
   await expect(getMark(page, 'Sent')).toBeVisible();
-  expect(await fetchMessages(staff, threadId)).toMatchObject([{ attachment: { kind: 'audio', durationSec: 30 } }]);
+  expect(await fetchMessages(staff, threadId)).toMatchObject([
+    { attachment: { kind: 'audio', durationSec: 30 } },
+  ]);
 });
 
-test('a patient and a centre chat live, with badges and read receipts', async ({ page, openSecondPhone }) => {
+test('a patient and a centre chat live, with badges and read receipts', async ({
+  page,
+  openSecondPhone,
+}) => {
   const { patient, staff, threadId } = await createConversation();
   const staffPage = await openSecondPhone(staff);
   await openThreadScreen(page, patient, threadId);
@@ -76,7 +90,10 @@ test('a photo reaches the centre, and opens full screen', async ({ page, openSec
   await navigateTo(staffPage, 'Thread', { threadId });
   await getButton(staffPage, 'Open diş.jpg').click();
 
-  await expect(staffPage.getByRole('dialog').getByAltText('diş.jpg')).toHaveJSProperty('naturalWidth', 390);
+  await expect(staffPage.getByRole('dialog').getByAltText('diş.jpg')).toHaveJSProperty(
+    'naturalWidth',
+    390,
+  );
 });
 
 test('text named as a PDF is refused with a toast', async ({ page }) => {
@@ -92,7 +109,9 @@ test('text named as a PDF is refused with a toast', async ({ page }) => {
   await expect(page.getByText('notes.pdf')).toBeHidden();
 });
 
-test('after a cold start offline, a thread opens from the cache and catches up later', async ({ page }) => {
+test('after a cold start offline, a thread opens from the cache and catches up later', async ({
+  page,
+}) => {
   const { patient, staff, threadId } = await createConversation();
   await postMessage(staff, threadId, 'Before the tunnel');
   await openApp(page, patient);

@@ -87,7 +87,7 @@ function FilePreview({ file: { uri, name, mime, sizeBytes } }: { file: LocalFile
   const size = formatFileSize(sizeBytes, useLanguage());
   return getFileKind(mime) === 'image' ? (
     <View style={styles.photo}>
-      <AttachmentImage cacheKey={uri} uri={uri} fileName={name} />
+      <AttachmentImage cacheKey={uri} uri={uri} fileName={name} contentFit="contain" />
     </View>
   ) : (
     <View style={styles.document}>

@@ -12,8 +12,6 @@ export function ComposerInput(props: Pick<TextInputProps, 'value' | 'onChangeTex
   return (
     <TextInput
       multiline
-      // One line while empty; after that the field grows with its text, up to `maxHeight`.
-      numberOfLines={props.value ? undefined : 1}
       aria-label={t('composer.placeholder')}
       placeholder={t('composer.placeholder')}
       placeholderTextColor={palette.muted}

@@ -85,7 +85,7 @@ function FailureActions({ threadId, clientId }: { threadId: string; clientId: st
         label={t('delete')}
         onPress={() => setIsConfirming(true)}
       />
-      <IconButton icon="refresh-circle" color="error" label={t('retry')} onPress={retryMessages} />
+      <IconButton icon="refresh" color="error" label={t('retry')} onPress={retryMessages} />
       <ConfirmSheet
         destructive
         visible={isConfirming}

@@ -12,7 +12,12 @@ import { expect, test } from '../support/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 /** Rules about a web page's structure or keyboard, which a phone screen does not have. */
-const BROWSER_ONLY_RULES = ['document-title', 'meta-viewport', 'scrollable-region-focusable'];
+const BROWSER_ONLY_RULES = [
+  'aria-hidden-focus',
+  'document-title',
+  'meta-viewport',
+  'scrollable-region-focusable',
+];
 /** Chromium logs every failed request, and the error and offline states cause them on purpose. */
 const NETWORK_ERROR = /^(Failed to load resource|WebSocket connection to)/;
 

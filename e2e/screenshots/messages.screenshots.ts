@@ -5,7 +5,12 @@ import { listThreads } from '@/types/generated';
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
 import { chooseFiles, setDeviceState } from '../support/device';
-import { createConversation, dropSocketFrames, openThreadScreen, postMessage } from '../support/messages';
+import {
+  createConversation,
+  dropSocketFrames,
+  openThreadScreen,
+  postMessage,
+} from '../support/messages';
 import { captureScreens } from './captureScreens';
 
 const MESSAGES_PATH = /\/threads\/.+\/messages$/;
@@ -103,7 +108,9 @@ captureScreens('messages', {
     await dropSocketFrames(page, 'message.send');
     await openNewThread(page);
     await failRequests(page, MESSAGES_PATH);
-    await page.getByRole('textbox', { name: t('composer.placeholder') }).fill('Perşembe günü gelebilir miyim?');
+    await page
+      .getByRole('textbox', { name: t('composer.placeholder') })
+      .fill('Perşembe günü gelebilir miyim?');
     await getButton(page, t('composer.send')).click();
     await getButton(page, t('retry')).waitFor();
   },

@@ -18,7 +18,11 @@ export async function createConversation(centreName?: string) {
 }
 
 export async function postMessage({ client }: Account, threadId: string, body: string) {
-  await createMessage({ client, path: { thread_id: threadId }, body: { clientId: randomUUID(), body } });
+  await createMessage({
+    client,
+    path: { thread_id: threadId },
+    body: { clientId: randomUUID(), body },
+  });
 }
 
 export async function fetchMessages({ client }: Account, threadId: string) {
