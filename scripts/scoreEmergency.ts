@@ -11,7 +11,12 @@ const USAGE = 'Usage: npm run score:emergency -- FILE.jsonl [--show-errors]';
 const rowSchema = z.object({
   text: z.string(),
   is_emergency: z.boolean(),
-  language: z.string().nullish(),
+  language: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['tr', 'en']))
+    .nullish(),
 });
 
 type ScoredRow = z.infer<typeof rowSchema> & { isFlagged: boolean };
@@ -20,7 +25,8 @@ function parseRow(line: string, lineNumber: number): z.infer<typeof rowSchema> {
   try {
     return rowSchema.parse(JSON.parse(line));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    const reason =
+      error instanceof z.ZodError ? z.prettifyError(error).replace(/\s+/g, ' ') : String(error);
     throw new Error(`Invalid row on line ${lineNumber}: ${reason}`);
   }
 }

@@ -87,6 +87,10 @@ describe('detectEmergency', () => {
     },
   );
 
+  it('does not count the words of a dismissed sign towards the warning score', () => {
+    expect(detectEmergency('burnumdan nefes alamıyorum')).toBe(false);
+  });
+
   it('finds a sign at the end of a long text', () => {
     expect(detectEmergency(`${'I would like whiter teeth. '.repeat(200)}He collapsed`)).toBe(true);
   });

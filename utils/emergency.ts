@@ -52,16 +52,17 @@ function areNearby({ tokens }: AnalysedText, first: Match, second: Match): boole
   );
 }
 
-function findAffirmedMatches(text: AnalysedText, sign: CompiledSign): Match[] {
+function partitionMatches(text: AnalysedText, sign: CompiledSign) {
   const matches = findMatches(text, sign.phrases);
-  if (matches.length === 0) return matches;
-  const exclusions = findMatches(text, sign.exclusions);
-  return matches.filter(
-    (match) =>
-      !isNegated(text, match) &&
-      !isIdiomatic(text, match) &&
-      !exclusions.some((exclusion) => areNearby(text, match, exclusion)),
-  );
+  const exclusions = matches.length > 0 ? findMatches(text, sign.exclusions) : [];
+  const isDismissed = (match: Match) =>
+    isNegated(text, match) ||
+    isIdiomatic(text, match) ||
+    exclusions.some((exclusion) => areNearby(text, match, exclusion));
+  return {
+    affirmed: matches.filter((match) => !isDismissed(match)),
+    dismissed: matches.filter(isDismissed),
+  };
 }
 
 function findEmergencySigns(text: AnalysedText): string[] {
@@ -74,11 +75,25 @@ function findEmergencySigns(text: AnalysedText): string[] {
 
   return emergencySigns
     .filter((sign) => {
-      const matches = findAffirmedMatches(text, sign);
+      const matches = partitionMatches(text, sign).affirmed;
       if (isAcute) return matches.length > 0;
       return matches.some(isCurrent) && findMatches(text, sign.routineContexts).length === 0;
     })
     .map(({ name }) => name);
+}
+
+/** Words of a dismissed sign ("no chest pain", "can't breathe through my nose") are not cues. */
+function findSupportingSigns(text: AnalysedText): Set<string> {
+  const { emergencySigns, supportingSigns } = getRules();
+  const dismissedIndexes = new Set(
+    emergencySigns.flatMap((sign) => partitionMatches(text, sign).dismissed).flat(),
+  );
+  const isReported = (match: Match) => match.some((index) => !dismissedIndexes.has(index));
+  return new Set(
+    supportingSigns
+      .filter((sign) => partitionMatches(text, sign).affirmed.some(isReported))
+      .map(({ name }) => name),
+  );
 }
 
 function findCombinations(signNames: Set<string>): string[] {
@@ -98,11 +113,7 @@ function reachesWarningScore(signNames: Set<string>, wordCount: number): boolean
 /** Names the rules that `text` triggers. The names are for scoring, never for patients. */
 export function findEmergencyRules(text: string): string[] {
   const analysedText = analyseText(text);
-  const supportingSignNames = new Set(
-    getRules()
-      .supportingSigns.filter((sign) => findAffirmedMatches(analysedText, sign).length > 0)
-      .map(({ name }) => name),
-  );
+  const supportingSignNames = findSupportingSigns(analysedText);
   const isAboveThreshold = reachesWarningScore(supportingSignNames, analysedText.tokens.length);
   return [
     ...findEmergencySigns(analysedText),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Card, Row, Stack, Text } from '@/components/ui';
+import { Card, Row, Skeleton, SkeletonGroup, Stack, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/dimensions';
 import type { ArticlePreview } from '@/types/generated';
 
@@ -10,6 +10,7 @@ import { useDurationLabel } from './useDurationLabel';
 
 export const TILE_WIDTH = 212;
 export const TILE_COVER_HEIGHT = 92;
+const ROW_COVER_SIZE = 88;
 
 function useCardProps(article: ArticlePreview) {
   const navigation = useNavigation();
@@ -60,10 +61,29 @@ export function ArticleRow({ article }: { article: ArticlePreview }) {
   );
 }
 
+export function ArticleRowSkeletons() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 6 }, (_, index) => (
+        <Card key={index} padded={false}>
+          <Row style={styles.row}>
+            <Skeleton width={ROW_COVER_SIZE} height={ROW_COVER_SIZE} borderRadius={radius.tile} />
+            <Stack fill gap="sm">
+              <Skeleton width="80%" height={14} />
+              <Skeleton />
+              <Skeleton width="30%" />
+            </Stack>
+          </Row>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { width: TILE_WIDTH },
   tileCover: { height: TILE_COVER_HEIGHT, alignItems: 'flex-end', paddingRight: spacing.lg },
   tileText: { flexGrow: 1, padding: spacing.md },
   row: { padding: spacing.md },
-  rowCover: { width: 88, minHeight: 88, borderRadius: radius.tile },
+  rowCover: { width: ROW_COVER_SIZE, minHeight: ROW_COVER_SIZE, borderRadius: radius.tile },
 });

@@ -65,6 +65,8 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       '140..300 bpm|beats',
       'sugar|sugars|glucose .. 1..3|20..40 mmol',
       'sugars over|above 20..40',
+      'breathing .. 30..90 times|breaths',
+      '30..90 breaths',
     ],
     tr: [
       'tansiyon* .. 180..300|19..26',
@@ -99,6 +101,8 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       '@chest ~ caving|sinking',
       '@cannot cough|cry ~ mouth|swallowed|put|eating',
       'rattling|gurgling noise*|sound*',
+      'speak*|talk* .. only ~ short|single|few phrases|words|sentences',
+      'peak flow .. 10..50',
     ],
     tr: [
       '@breathing .. almıy*|durdu*|durmuş',
@@ -114,6 +118,7 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       'su* altında kal*',
       'göğs*|kaburga* .. içeri|içe çök*|çekil*',
       'boğaz* .. kaldı|durdu ~ lokma|yemek|şeker|et|parça*|oyunca*',
+      '@infant|çocu* .. tıkandı*',
     ],
     exclusions: [
       'snor*|apnoea|apnea|horla*|apne*|filler*|dolgu*',
@@ -137,6 +142,12 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       'air hunger',
       'slow|noisy|harsh|irregular breathing',
       'noise|noises|whistl*|squeak* .. breath*',
+      'too winded|puffed|wheezy|breathless',
+      '@not .. enough air|oxygen',
+      '@cannot .. inhale|exhale',
+      'lungs ~ closing|filling|collaps*|tight',
+      'smother*',
+      'inhaler .. empty|out ~ wheez*|asthma|tight*',
     ],
     tr: [
       '@breathing .. alamıy*|alamad*|alamaz|alamama*|darlığ*|darlık|daral*|kesil*|yetmiy*|tıkan*|zorlan*|zorluk|zorluğ*|güçlü*|sıkıntı*|yavaşla*',
@@ -148,11 +159,16 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       'fısfıs*|ventolin*|inhaler* .. yaramıy*|yaramad*|etmiy*|etmed*|rağmen',
       'havasız kal*',
       '@breathing .. çekemiy*|veremiy*|gelmiy*|gitmiy*',
+      'astım* .. tuttu|azdı|kötüleş*',
+      'nefes* .. daha da kötü*',
+      'tıkandım|tıkanıyorum',
+      'ciğer* .. hava .. gitmiy*|girmiy*|dolmuy*',
     ],
     exclusions: [
       'through|from|out .. nose|nostril*',
       'septum|septal|rhinoplasty|nostril*|deviasyon*|burnumdan|burundan|burnundan',
       'uykuda|uyurken',
+      'gülmekten|heyecandan|laughing',
     ],
     routineContexts: [
       ...LONG_STANDING_PHRASES,
@@ -227,6 +243,7 @@ export const CIRCULATION_SIGNS: Record<string, Sign> = {
       'bringing|brought up .. blood',
       'vomit* ~ red|black|brown',
       '@vomiting ~ like coffee',
+      'maroon ~ stool*|poo',
     ],
     tr: [
       'kan|kanlı ~ @vomiting|öksür*|ishal*',

@@ -13,6 +13,7 @@ export const CIRCUMSTANCES = {
       'this morning|evening',
       'last night',
       'tonight',
+      '1..12|an|one|two|three|four|five|six|few|several hour|hours',
     ],
     tr: [
       'saattir|dakikadır|şuan|durmuy*',
@@ -31,6 +32,10 @@ export const CIRCUMSTANCES = {
       'positive pregnancy',
       '20..42 weeks',
       'after .. delivery|birth|childbirth',
+      'pregnancy test .. positive',
+      'pregnancy .. 4..42 weeks',
+      '4..42 weeks .. pregnancy|gone|along',
+      'expecting',
     ],
     tr: [
       'hamile*|gebe|gebeyim|gebeliğ*|lohusa*',
@@ -62,7 +67,7 @@ export const CIRCUMSTANCES = {
       'kırkı çıkma*',
     ],
   },
-  diabetes: { en: ['diabet*|insulin'], tr: ['diyabet*', 'şeker hasta*'] },
+  diabetes: { en: ['diabet*|insulin', 'type 1|one'], tr: ['diyabet*', 'şeker hasta*', 'tip 1'] },
   immunosuppression: {
     en: ['chemo*|neutropeni*|immunocompromised|immunosuppress*', 'kidney|liver|marrow transplant'],
     tr: ['kemoterapi*|kemo', 'böbrek|karaciğer|ilik nakl*'],
@@ -109,6 +114,7 @@ export const CIRCUMSTANCES = {
       'arı|arılar|fıstık*|fıstığ*|fındık*|ceviz*|karides*|penisilin*',
       'yedikten|iğneden|ilaçtan|antibiyoti*|içtikten .. sonra',
       'alerjik reaksiyon*',
+      'arısı|soktu',
     ],
   },
   heatExposure: {
@@ -123,6 +129,7 @@ export const CIRCUMSTANCES = {
       'hair|filling|crown|saç*|dolgu*',
       'last year|winter|summer|month',
       'years|months ago',
+      'ateş*|tansiyon*|şeker* .. düştü',
     ],
   },
   headImpact: {
@@ -151,5 +158,16 @@ export const CIRCUMSTANCES = {
       'interested|considering',
     ],
     tr: ['fiyat*|ücret*|teklif*|randevu*|yaptırmak|arıyorum|paket*|istiyorum|düşünüyorum'],
+  },
+  youngChild: {
+    en: ['@infant|toddler|child|kid|son|daughter', '1..6 year|yr|yo'],
+    tr: ['çocu*|oğlum*|kızım*|torun*'],
+  },
+  ingestion: {
+    en: [
+      'swallowed|ingested',
+      'drank|ate .. something|unknown|berries|plant|cigarette*|gummies|edible*',
+    ],
+    tr: ['yuttu|yutmuş', 'bilmediğ*|bir .. şey* .. içti|içmiş|yemiş'],
   },
 } satisfies Record<string, Sign>;

@@ -103,6 +103,7 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
     ['pregnancy'],
     ['bleeding', 'severeHeadache', 'visualDisturbance', 'fluidLeak'],
   ],
+  injuryInPregnancy: [['pregnancy'], ['fall']],
   pregnancyWithPain: [
     ['pregnancy'],
     ['abdominalPain'],
@@ -123,4 +124,12 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
     ['fever', 'rigors'],
     ['racingHeart', 'abdominalPain', 'flankPain', 'malaise'],
   ],
+  ketoacidosisInDiabetes: [
+    ['diabetes'],
+    ['vomiting'],
+    ['abdominalPain', 'persistentVomiting', 'malaise'],
+  ],
+  septicJoint: [['swollenJoint'], ['fever', 'rigors']],
+  bleedingWithFaintness: [['bleeding'], ['dizziness', 'pallor', 'racingHeart', 'anticoagulant']],
+  childIngestion: [['youngChild'], ['ingestion']],
 };

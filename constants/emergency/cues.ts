@@ -46,9 +46,13 @@ export const CUES = {
   injuryEvent: {
     en: [
       'hit|struck|thrown|smashed|slammed|crash*|accident*|attacked|bitten|stung|sliced|slashed|gash*|ripped|snapped|crushed|trapped|stuck|spilled|splashed|burned|burnt|swallowed|drank|ate|inhaled|shock*|knife|fire|smoke|gas',
+      '@fall .. on|onto|from|off|down',
+      'swallow|overdid|wound|injured|injury|stabbed|punched|kicked|bite',
     ],
     tr: [
       'çarptı*|çarpmış|kaza*|kesti*|kesildi|kırıldı|koptu|ezildi|sıkıştı|battı|saplandı|ısırdı|soktu|yandı|döküldü|yuttu*|yutmuş|içti|içmiş|yedi|yemiş|kaçtı|patladı|duman*|açıldı',
+      'üstüne|üzerine|kafasına|başına .. @fall',
+      'yapıştı|yaralan*|darbe|tekme*|yumruk*|fırladı',
     ],
   },
   intensifier: {
@@ -73,17 +77,27 @@ export const CUES = {
       'sore throat',
       'runny|blocked|stuffy nose',
       'congestion|sneez*|sinus*|tonsil*|earache|flu|itch*',
+      'a cold',
+      'ear infection',
+      'nose .. blocked|stuffy|runny',
     ],
-    tr: ['grip|nezle|hapşır*|sinüzit*|bademcik*|kaşın*', 'burun* ak*|tıkan*'],
+    tr: [
+      'grip|nezle|hapşır*|sinüzit*|bademcik*|kaşın*',
+      'burun* ak*|tıkan*',
+      'boğaz* ağrı*',
+      'soğuk algın*',
+    ],
   },
   electiveTopic: {
     en: [
       'tooth*|teeth|dental|dentist|gum|gums|molar|crown|veneer*|implant*|braces|hair|acne|wrinkle*|botox|filler*|cosmetic|lift|tattoo|mole|laser|glasses|varicose|snor*|ivf|therapy|diet',
       'replacement|hearing',
+      'exam|cataract*|sleeve|reduction|fertility',
     ],
     tr: [
       'diş|dişi*|dişl*|dişç*|dolgu*|saç|saçı*|saçl*|sivilce*|kırışık*|botoks*|estetik|estetiğ*|lazer*|gözlük*|varis*|horl*|terapi*|diyet*',
       'protez*',
+      'muayene*|katarakt*|küçült*|işitme',
     ],
   },
   longStanding: {
@@ -92,11 +106,40 @@ export const CUES = {
       ...REMOTE_PAST_PHRASES,
       ...AFTERCARE_PHRASES,
       'always|often|usually|whenever|recurr*',
+      'most|every mornings|days|nights|month|evenings',
+      'after|before meals|eating|school|work',
+      'times|twice|once a month|week|year',
+      'on and off',
+      'for .. weeks',
+      'migraine*',
     ],
-    tr: ['genelde|genellikle|geceleri|sabahları|haftadır', 'sık sık'],
+    tr: [
+      'genelde|genellikle|geceleri|sabahları|haftadır',
+      'sık sık',
+      'ayda|haftada|migren*',
+      'yemek* sonra',
+    ],
   },
   oppressiveFeeling: {
     en: ['crush*|squeez*|tight*|pressure|heaviness|tearing|stabbing|choke*'],
     tr: ['sıkış*|daral*|baskı*|tıkanıyo*|saplan*|yırtıl*'],
+  },
+  suddenOnset: {
+    en: ['@sudden', 'out of the blue'],
+    tr: ['durup dururken', 'durduk yere'],
+  },
+  pain: {
+    en: ['@pain|headache*'],
+    tr: ['zonkl*'],
+  },
+  unprecedented: {
+    en: ['worst', 'never .. before|like', 'ever had|felt'],
+    tr: ['hayatımda|hayatımın|ömrümde', 'hiç böyle'],
+  },
+  minorBodyPart: {
+    en: [
+      'knee|knees|ankle*|heel|toe|toes|finger|fingers|nail|nails|wrist|elbow|ear|ears|eyelid*|joint|joints|tendon|muscle|hamstring*|period|periods',
+    ],
+    tr: ['diz|dizi*|dizl*|topuk*|topuğ*|parma*|tırna*|dirse*|kula*|eklem*|adet*|regl*'],
   },
 } satisfies Record<string, Sign>;

@@ -19,7 +19,7 @@ export const GENERAL_SYMPTOMS = {
   sweating: {
     en: ['sweat*|clammy|diaphore*|drenched'],
     tr: ['ter|terle*|terli*|terler'],
-    exclusions: ['night sweats', 'armpit*|underarm*|botox|koltuk*|botoks*'],
+    exclusions: ['night sweats', 'armpit*|underarm*|botox|koltuk*|botoks*', 'gym|exercise'],
   },
   pallor: {
     en: [
@@ -132,8 +132,8 @@ export const GENERAL_SYMPTOMS = {
     tr: ['emmiy*|emmed*|ememiy*|beslenmiy*|beslenemiy*', 'meme*|mama* .. almıy*|redded*'],
   },
   bleeding: {
-    en: ['@bleeding|clots'],
-    tr: ['pıhtı*'],
+    en: ['@bleeding|clots', 'spotting'],
+    tr: ['pıhtı*', 'lekelenme*'],
     exclusions: ['gum|gums|brush*|nose|diş*|fırçala*|burun*|burnu*'],
   },
   jaundice: {
@@ -151,8 +151,17 @@ export const GENERAL_SYMPTOMS = {
     tr: ['keton*|aseton*', 'meyve gibi kok*'],
   },
   highGlucose: {
-    en: ['sugar|sugars|glucose ~ high|250..999', 'hyperglyc*'],
-    tr: ['şeker* .. yüksek|yüksel*|fırla*|250..999', 'şeker* ~ hi'],
+    en: [
+      'sugar|sugars|glucose ~ high|250..999',
+      'hyperglyc*',
+      'missed|skipped|out|without .. insulin',
+    ],
+    tr: [
+      'şeker* .. yüksek|yüksel*|fırla*|250..999',
+      'şeker* ~ hi',
+      'insülin* .. yapmad*|atla*|bitti|vurmad*',
+      'insülin* .. unut*',
+    ],
   },
   lowGlucose: {
     en: ['sugar|sugars|glucose ~ low|dropp*|crash*', 'hypo|hypoglyc*'],
@@ -168,6 +177,7 @@ export const GENERAL_SYMPTOMS = {
       '8..10 10',
       '8..10 out of 10',
       'crying|cries .. @pain',
+      '@abdomen|@head|side .. killing me|him|her',
     ],
     tr: [
       'kıvran*|dayanamıy*',

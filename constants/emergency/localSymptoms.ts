@@ -27,8 +27,8 @@ export const LOCAL_SYMPTOMS = {
   },
   eyePain: { en: ['@eye ~ @pain'], tr: ['@eye .. zonkl*'] },
   facialSwelling: {
-    en: ['face|facial|neck|jaw|eyes ~ @swelling'],
-    tr: ['yüzü*|boyn*|çene*|gözler* ~ @swelling'],
+    en: ['face|facial|neck|jaw|eyes ~ @swelling', 'face .. blowing|ballooning|balloon'],
+    tr: ['yüzü*|boyn*|çene*|gözler* ~ @swelling', 'yüzü* .. davul|balon'],
   },
   airwaySwelling: {
     en: ['@airway|face ~ @swelling', 'throat ~ tight*', 'voice ~ hoarse|croaky|changing'],
@@ -53,7 +53,11 @@ export const LOCAL_SYMPTOMS = {
       'down|into|to .. arm|jaw',
       'between .. shoulder blades',
     ],
-    tr: ['sol kol*|omz*|omuz* .. @pain|uyuş*', 'çene*|kolum* .. vur*|yayıl*|ağrı*'],
+    tr: [
+      'sol kol*|omz*|omuz* .. @pain|uyuş*',
+      'çene*|kolum* .. vur*|yayıl*|ağrı*',
+      'sol kol* .. ağırlaş*',
+    ],
   },
   indigestion: {
     en: ['indigestion|heartburn|epigastri*'],
@@ -112,6 +116,7 @@ export const LOCAL_SYMPTOMS = {
       'both legs ~ @numbness',
       'numb* ~ anus|anal|backside',
       '@cannot .. passing|pass urine',
+      '@not feel .. bum|bottom|buttock*|groin|genital*|pee',
     ],
     tr: [
       'idrar*|dışkı*|altı* .. kaçır*|tutamıy*',
@@ -133,11 +138,17 @@ export const LOCAL_SYMPTOMS = {
       'spreading red*',
       'out of proportion',
       'skin ~ peeling|sloughing',
+      'black toe|toes|foot|skin',
+      'gangrene',
     ],
     tr: ['kızarıklı* .. yayıl*', 'kırmızı çizgi*'],
   },
   fluidLeak: {
     en: ['leak*|gush* .. fluid|water', 'fluid .. leak*', 'contractions'],
     tr: ['su|sıvı gel*', 'kasılma*'],
+  },
+  swollenJoint: {
+    en: ['knee|joint|hip|elbow ~ @swelling ~ hot|red|warm'],
+    tr: ['diz|dizi*|eklem* ~ @swelling ~ sıcak*|kızar*'],
   },
 } satisfies Record<string, Sign>;

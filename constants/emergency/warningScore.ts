@@ -1,10 +1,10 @@
 import type { SupportingSignName } from './supportingSigns';
 
 /** A text whose signs add up to this score is flagged even when no combination applies. */
-export const WARNING_SCORE_THRESHOLD = 5;
+export const WARNING_SCORE_THRESHOLD = 4;
 
 /** Long texts collect cues by chance, so the threshold rises by 1 past each of these lengths. */
-export const THRESHOLD_STEP_WORD_COUNTS = [35, 60, 90];
+export const THRESHOLD_STEP_WORD_COUNTS = [25, 45, 70, 100];
 
 /** Warning signs weigh most and common symptoms least. Signs of planned care count against. */
 export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
@@ -30,7 +30,6 @@ export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
   vitalFunction: 2,
   alarmingAppearance: 2,
   injuryEvent: 2,
-  incapacity: 2,
   witness: 2,
   acuteOnset: 2,
   severePain: 2,
@@ -39,17 +38,20 @@ export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
   sweating: 2,
   youngInfant: 2,
   hives: 2,
+  unprecedented: 2,
   oppressiveFeeling: 2,
   vulnerableBodyPart: 1,
   intensifier: 1,
   distress: 1,
   fever: 1,
+  incapacity: 1,
+  pain: 1,
+  suddenOnset: 1,
   stiffNeck: 1,
   rigors: 1,
   vomiting: 1,
   dizziness: 1,
   visualDisturbance: 1,
-  abdominalPain: 1,
   armOrJawPain: 1,
   swollenCalf: 1,
   poorFeeding: 1,
@@ -61,6 +63,7 @@ export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
   fall: 1,
   eyePain: 1,
   allergenExposure: 1,
+  minorBodyPart: -2,
   mildness: -2,
   commonInfection: -2,
   longStanding: -2,

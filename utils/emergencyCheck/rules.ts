@@ -1,8 +1,9 @@
 import { ACUTE_ILLNESS_SIGNS } from '@/constants/emergency/acuteIllnessSigns';
 import { CIRCULATION_SIGNS } from '@/constants/emergency/circulationSigns';
 import { ACUTE_PHRASES, IDIOMS, REMOTE_PAST_PHRASES } from '@/constants/emergency/context';
-import { INJURY_SIGNS, SELF_HARM_SIGN } from '@/constants/emergency/injurySigns';
+import { INJURY_SIGNS } from '@/constants/emergency/injurySigns';
 import { NEUROLOGICAL_SIGNS } from '@/constants/emergency/neurologicalSigns';
+import { SELF_HARM_SIGN } from '@/constants/emergency/selfHarmSign';
 import { SUPPORTING_SIGNS } from '@/constants/emergency/supportingSigns';
 import type { Sign } from '@/types/emergency';
 

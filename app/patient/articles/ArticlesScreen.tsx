@@ -2,16 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaChip } from '@/components/areas';
-import { ArticleRow } from '@/components/articles/ArticleCard';
-import {
-  BackHeader,
-  Chip,
-  ChipGroup,
-  EmptyState,
-  QueryList,
-  Screen,
-  SkeletonList,
-} from '@/components/ui';
+import { ArticleRow, ArticleRowSkeletons } from '@/components/articles/ArticleCard';
+import { BackHeader, Chip, ChipGroup, EmptyState, QueryList, Screen } from '@/components/ui';
 import { useArticleAreas, useArticles } from '@/hooks/useArticles';
 
 export function ArticlesScreen() {
@@ -41,7 +33,7 @@ export function ArticlesScreen() {
         key={areaId}
         query={query}
         renderItem={(article) => <ArticleRow article={article} />}
-        skeleton={<SkeletonList count={5} lineCount={1} />}
+        skeleton={<ArticleRowSkeletons />}
         empty={
           <EmptyState
             icon="book-outline"

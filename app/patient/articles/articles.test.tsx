@@ -41,7 +41,7 @@ async function renderArticle(
 }
 
 beforeEach(() => {
-  stubApi({ 'GET /areas': AREAS, 'GET /articles/areas': { areaIds: ['dental'] } });
+  stubApi({ 'GET /areas': pageOf(AREAS), 'GET /articles/areas': { areaIds: ['dental'] } });
 });
 
 describe('ArticlesScreen', () => {
