@@ -7,7 +7,7 @@ const APPLICATION_ID = 'health.esen.app';
 const BRAND_COLOUR = '#0670B8';
 const prompts = englishPermissions.ios;
 
-// Google restricts a key to one platform. `hasMapsKey` keeps a build without keys off the map.
+// Google restricts each key to one platform.
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
@@ -63,7 +63,11 @@ const config: ExpoConfig = {
   locales: { en: englishPermissions, tr: turkishPermissions },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocationDefaultAccuracyReduced: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

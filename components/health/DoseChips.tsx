@@ -1,15 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  ActionSheet,
-  Badge,
-  type IconName,
-  Row,
-  type SheetAction,
-  Touchable,
-} from '@/components/ui';
+import { ActionSheet, Badge, type IconName, type SheetAction, Touchable } from '@/components/ui';
 import { sizes, spacing } from '@/constants/dimensions';
 import type { Tone } from '@/constants/palette';
 import { useDoseActions } from '@/hooks/useDoses';
@@ -67,15 +60,15 @@ function DoseChip({ dose, now }: { dose: Dose; now: Date }): ReactElement {
 
 export function DoseChips({ doses, now }: { doses: Dose[]; now: Date }): ReactElement {
   return (
-    <Row wrap gap={0} style={styles.chips}>
+    <View style={styles.chips}>
       {doses.map((dose) => (
         <DoseChip key={`${dose.localDate} ${dose.time}`} dose={dose} now={now} />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexShrink: 1, columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
   chip: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

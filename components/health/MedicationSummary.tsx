@@ -36,8 +36,10 @@ export function MedicationSummary({ medication, today }: MedicationSummaryProps)
   const { t } = useTranslation('health');
   const schedule = formatSchedule(medication, today, t, useLanguage());
   const isCurrent = medication.active && !hasEnded(medication, today);
-  // The name's length gives a medication the same colour on every phone.
-  const tone = isCurrent ? TILE_TONES[medication.name.length % TILE_TONES.length] : 'neutral';
+  // The initial gives a medication the same colour on every phone.
+  const tone = isCurrent
+    ? TILE_TONES[medication.name.charCodeAt(0) % TILE_TONES.length]
+    : 'neutral';
   return (
     <Row>
       <IconTile icon={{ community: 'pill' }} tone={tone} />

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { type Action, IconText, Row, TextLink } from '@/components/ui';
-import { spacing } from '@/constants/dimensions';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -30,7 +28,7 @@ export function RemindersOffLink(): ReactElement | null {
   const action = useEnableAction();
   if (action === null) return null;
   return (
-    <Row wrap gap={0} justify="space-between" style={styles.row}>
+    <Row wrap gap="xs" justify="space-between">
       <IconText
         icon="notifications-off-outline"
         color="warning"
@@ -40,7 +38,3 @@ export function RemindersOffLink(): ReactElement | null {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { columnGap: spacing.md },
-});

@@ -28,7 +28,7 @@ function WaterSummary({ totalMl, goalMl }: { totalMl: number; goalMl: number }):
         <Text variant="metadata" color="muted">
           {t('water.title')}
         </Text>
-        <Row wrap gap={0} align="baseline" style={styles.total}>
+        <Row wrap gap="xs" align="baseline">
           <Text variant="heading">{t('water.total', { amountMl: totalMl })}</Text>
           <Text variant="metadata" color="secondary">
             {t('water.goal', { amountMl: goalMl })}
@@ -95,6 +95,5 @@ export function WaterCard({ today }: { today: string }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   summary: { flex: 1 },
-  total: { columnGap: spacing.xs },
   quickAdd: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -2,7 +2,7 @@ export const health = {
   title: 'Health',
   offline: 'saved on this phone for now',
   today: 'Today',
-  disclaimer: 'Esen only reminds you. Ask your doctor or pharmacist about any dose.',
+  disclaimer: 'Esen gives no dosing advice. Ask your doctor.',
   water: {
     title: 'Water today',
     total: '{{amountMl, number}}',
@@ -32,7 +32,7 @@ export const health = {
     addFirst: 'Add your first one',
     emptyTitle: 'No medications yet',
     emptyMessage: 'Add what you take, and Esen will remind you at the right times.',
-    loadFailed: 'We couldn’t fetch medications saved on your other phones.',
+    loadFailed: 'We couldn’t fetch medications saved to your account. You can still add one.',
     active: '{{name}} active',
     everyDay: 'every day',
     until: 'until {{date}}',

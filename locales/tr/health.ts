@@ -6,7 +6,7 @@ export const health: Translation<typeof english> = {
   title: 'Sağlık',
   offline: 'kayıtlar şimdilik bu telefonda',
   today: 'Bugün',
-  disclaimer: 'Esen yalnızca hatırlatır. Dozlar için doktorunuza veya eczacınıza danışın.',
+  disclaimer: 'Esen doz önermez. Doktorunuza danışın.',
   water: {
     title: 'Bugün içilen su',
     total: '{{amountMl, number}}',
@@ -36,7 +36,7 @@ export const health: Translation<typeof english> = {
     addFirst: 'İlk ilacınızı ekleyin',
     emptyTitle: 'Henüz ilaç eklemediniz',
     emptyMessage: 'Kullandığınız ilaçları ekleyin, Esen saati geldiğinde hatırlatsın.',
-    loadFailed: 'Diğer telefonlarınızda kayıtlı ilaçlar alınamadı.',
+    loadFailed: 'Hesabınızda kayıtlı ilaçlar yüklenemedi. Yine de ilaç ekleyebilirsiniz.',
     active: '{{name}} etkin',
     everyDay: 'her gün',
     until: 'son gün {{date}}',
@@ -45,7 +45,7 @@ export const health: Translation<typeof english> = {
     paused: 'duraklatıldı',
     remindersOff: 'Hatırlatıcılar kapalı',
     allowReminders: 'Aç',
-    openProfile: 'Profile git',
+    openProfile: 'Profili aç',
   },
   doses: {
     label: '{{name}}, {{day}} {{time}}: {{status}}',

@@ -78,6 +78,34 @@ describe('values', () => {
   });
 });
 
+describe('a value too large for AsyncStorage', () => {
+  const largeValue = 'x'.repeat(3_000_000);
+
+  test('is stored in a file', async () => {
+    const { device, account } = setUp();
+    await account.setItem('health', largeValue);
+    expect((await device.keyValueStorage.getItem('accounts/ayse/health'))?.length).toBeLessThan(
+      100,
+    );
+    expect(await account.getItem('health')).toBe(largeValue);
+  });
+
+  test('leaves no file behind when it is replaced', async () => {
+    const { device, account } = setUp();
+    await account.setItem('health', largeValue);
+    await account.setItem('health', 'small');
+    expect(device.controls.files.size).toBe(0);
+  });
+
+  test('survives a failed replacement', async () => {
+    const { device, account } = setUp();
+    await account.setItem('health', largeValue);
+    jest.spyOn(device.fileSystem, 'writeText').mockRejectedValueOnce(new Error('disk full'));
+    await expect(account.setItem('health', `${largeValue}y`)).rejects.toThrow('disk full');
+    expect(await account.getItem('health')).toBe(largeValue);
+  });
+});
+
 describe('files', () => {
   test('saving a file leaves no plaintext', async () => {
     const { device, account, createLocalFile } = setUp();

@@ -3,6 +3,7 @@ import { createSerialQueue } from '@/utils/serialQueue';
 
 import { createEncryptedFiles, type EncryptedFiles } from './encryptedFiles';
 import { createEnvelopeCodec } from './envelope';
+import { createEnvelopeStore } from './envelopeStore';
 
 const ACCOUNTS_NAMESPACE = 'accounts';
 const INSTALLATION_ID_KEY = 'installationId';
@@ -30,10 +31,11 @@ export function createEncryptedStorage(deviceServices: DeviceServices): Encrypte
   let installationId: Promise<string> | undefined;
 
   function createStore(namespace: string, isWritable: () => boolean): KeyValueStore {
+    const envelopes = createEnvelopeStore(deviceServices, namespace);
     return {
       getItem: (key) =>
         enqueue(async () => {
-          const envelope = await keyValueStorage.getItem(`${namespace}/${key}`);
+          const envelope = await envelopes.getItem(key);
           const bytes = envelope === null ? null : await codec.decode(envelope);
           return bytes && new TextDecoder().decode(bytes);
         }),
@@ -41,9 +43,9 @@ export function createEncryptedStorage(deviceServices: DeviceServices): Encrypte
         enqueue(async () => {
           if (!isWritable()) return;
           const envelope = await codec.encode(new TextEncoder().encode(value));
-          await keyValueStorage.setItem(`${namespace}/${key}`, envelope);
+          await envelopes.setItem(key, envelope);
         }),
-      removeItem: (key) => enqueue(() => keyValueStorage.removeItem(`${namespace}/${key}`)),
+      removeItem: (key) => enqueue(() => envelopes.removeItem(key)),
     };
   }
 

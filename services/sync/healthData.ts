@@ -32,14 +32,18 @@ export function createTombstone({ id }: { id: string }): HealthRecordEdit {
   return { kind: 'tombstone', id };
 }
 
+/** An edit must outrank the version that it replaces, even if another phone's clock is ahead. */
+function getEditTimestamp(previous: HealthData['entries'][string] | undefined): number {
+  // A rejected version never reached the server, and its timestamp may be the reason.
+  if (!previous || previous.syncState === 'rejected') return Date.now();
+  return Math.max(Date.now(), Date.parse(previous.record.updatedAt) + 1);
+}
+
 export function applyEdits(data: HealthData, edits: HealthRecordEdit[]): HealthData {
   const entries = { ...data.entries };
   for (const edit of edits) {
-    const previous = entries[edit.id]?.record;
-    // An edit must outrank the version that it replaces, even if another phone's clock is ahead.
-    const timestamp = Math.max(Date.now(), previous ? Date.parse(previous.updatedAt) + 1 : 0);
-    const record = { ...edit, updatedAt: new Date(timestamp).toISOString() };
-    entries[edit.id] = { record, syncState: 'pending' };
+    const updatedAt = new Date(getEditTimestamp(entries[edit.id])).toISOString();
+    entries[edit.id] = { record: { ...edit, updatedAt }, syncState: 'pending' };
   }
   return { ...data, entries };
 }

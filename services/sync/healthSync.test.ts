@@ -111,6 +111,18 @@ test('a rejected record does not block those behind it', async () => {
   expect(getRecordsInState(phone.getData(), 'rejected')).toMatchObject([{ id: invalid.id }]);
 });
 
+test('a record rejected for its timestamp is accepted once the clock is corrected', async () => {
+  const changes = stubHealthApi(({ updatedAt }) => updatedAt < '2200');
+  const medication = createMedication();
+  const phone = createPhone();
+  for (const now of ['2201-01-01', '2027-02-01']) {
+    jest.setSystemTime(new Date(now));
+    await phone.save(medication);
+    await phone.sync();
+  }
+  expect(changes.size).toBe(1);
+});
+
 test('a server failure leaves the records pending', async () => {
   stubApi({ 'PUT /health-records': errorResponse(500, 'internal_error') });
   const phone = createPhone();

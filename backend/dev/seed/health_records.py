@@ -28,19 +28,23 @@ SKIPPED_DOSE_AGE_DAYS = 2
 
 
 def build_water_logs(now: datetime) -> list[WaterLogRecord]:
-    return [
-        WaterLogRecord(
-            kind="water_log",
-            id=uuid4(),
-            updated_at=now,
-            amount_ml=amount_ml,
-            logged_at=min(now, datetime.combine(day, time(8 + 3 * index, 10), TIME_ZONE)),
-            local_date=day,
-        )
-        for age_days, amounts_ml in enumerate(WATER_AMOUNTS_ML)
-        for day in [now.date() - timedelta(days=age_days)]
-        for index, amount_ml in enumerate(amounts_ml)
-    ]
+    water_logs = []
+    for age_days, amounts_ml in enumerate(WATER_AMOUNTS_ML):
+        day = now.date() - timedelta(days=age_days)
+        last_instant = min(now, datetime.combine(day, time(21), TIME_ZONE))
+        interval = timedelta(hours=last_instant.hour) / 8
+        water_logs += [
+            WaterLogRecord(
+                kind="water_log",
+                id=uuid4(),
+                updated_at=now,
+                amount_ml=amount_ml,
+                logged_at=last_instant - index * interval,
+                local_date=day,
+            )
+            for index, amount_ml in enumerate(amounts_ml)
+        ]
+    return water_logs
 
 
 def build_medication(
