@@ -61,6 +61,7 @@ class AppointmentView(Schema):
     centre_id: UUID
     centre_name: str
     centre_city: str
+    centre_district: str
     centre_address: str
     centre_lat: float
     centre_lng: float
@@ -74,6 +75,7 @@ class AppointmentView(Schema):
     service_name: str
     area_id: str
     offer_id: UUID | None
+    open_offer_id: UUID | None = Field(description="`offerId`, if it can be booked again.")
     price_min: Decimal | None = Field(description="From the offer if any, else from the service.")
     price_max: Decimal | None
     currency: Currency

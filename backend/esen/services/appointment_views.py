@@ -14,7 +14,7 @@ from esen.errors import NotFoundError
 from esen.gateways.database import Queryable, Row
 from esen.models.appointments import Appointment, AppointmentStatus, ClosureCause, has_status
 from esen.models.centres import Centre, Service
-from esen.models.requests import Offer
+from esen.models.requests import Offer, OfferStatus, QuoteRequest, RequestStatus
 from esen.models.reviews import Review
 from esen.models.users import User
 from esen.schemas.appointments import AppointmentAction, AppointmentSegment, AppointmentView
@@ -37,6 +37,19 @@ def is_upcoming(appointment: Any) -> ColumnElement[bool]:
 Replaced = aliased(Appointment, name="replaced")
 Replacement = aliased(Appointment, name="replacement")
 Competitor = aliased(Appointment, name="competitor")
+OfferHolder = aliased(Appointment, name="offer_holder")
+
+IS_OFFER_BOOKED = exists().where(
+    col(OfferHolder.offer_id) == Offer.id,
+    is_upcoming(OfferHolder)
+    | has_status(OfferHolder, AppointmentStatus.CONFIRMED, AppointmentStatus.COMPLETED),
+)
+IS_REQUEST_ACCEPTED = exists().where(
+    col(QuoteRequest.id) == Offer.request_id, col(QuoteRequest.status) == RequestStatus.ACCEPTED
+)
+IS_OFFER_OPEN = and_(
+    col(Offer.status) == OfferStatus.ACCEPTED, IS_REQUEST_ACCEPTED, ~IS_OFFER_BOOKED
+)
 
 IS_SLOT_TAKEN = exists().where(
     col(Competitor.service_id) == Appointment.service_id,
@@ -56,6 +69,7 @@ APPOINTMENTS = (
         time_zone=Centre.time_zone,
         centre_name=Centre.name,
         centre_city=Centre.city,
+        centre_district=Centre.district,
         centre_address=Centre.address,
         centre_lat=Centre.lat,
         centre_lng=Centre.lng,
@@ -66,6 +80,7 @@ APPOINTMENTS = (
         service_name=Service.name,
         service_archived_at=Service.archived_at,
         area_id=Service.area_id,
+        open_offer_id=case((IS_OFFER_OPEN, Offer.id)),
         price_min=func.coalesce(Offer.price_min, Service.price_min),
         price_max=func.coalesce(Offer.price_max, Service.price_max),
         currency=func.coalesce(Offer.currency, Service.currency),

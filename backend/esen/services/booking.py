@@ -1,20 +1,20 @@
 from datetime import UTC, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import select
 
 from esen.errors import ConflictError, ErrorCode, ForbiddenError, InvalidInputError
 from esen.gateways.database import Row
-from esen.models.appointments import Appointment, AppointmentStatus, has_status
+from esen.models.appointments import Appointment
 from esen.models.centres import Centre
 from esen.models.notifications import NotificationKind
-from esen.models.requests import QuoteRequest
+from esen.models.requests import Offer, QuoteRequest
 from esen.schemas.appointments import AppointmentAction
 from esen.schemas.booking import AppointmentCreation
 from esen.services import availability
 from esen.services.appointment_locks import lock_for_action, lock_patient
 from esen.services.appointment_status import publish_status
-from esen.services.appointment_views import is_upcoming
+from esen.services.appointment_views import IS_OFFER_BOOKED
 from esen.services.booking_options import (
     ACCEPTED_OFFER,
     LISTED_SERVICE,
@@ -25,11 +25,6 @@ from esen.services.notifier import notify_users
 from esen.services.opening_hours import Period
 from esen.services.sessions import Caller
 from esen.services.transaction import Transaction
-
-# An offer with such an appointment cannot be booked again.
-HOLDS_OFFER = is_upcoming(Appointment) | has_status(
-    Appointment, AppointmentStatus.CONFIRMED, AppointmentStatus.COMPLETED
-)
 
 
 async def request_appointment(
@@ -119,12 +114,9 @@ async def _link_offer(transaction: Transaction, appointment: Appointment, offer_
     )
     if offer is None:
         raise create_offer_error(offer_id)
-    holder = await transaction.fetch_one(
-        select(Appointment.id).where(col(Appointment.offer_id) == offer_id, HOLDS_OFFER).limit(1),
-        now=transaction.now,
-    )
-    if holder is not None:
-        message = f"Offer {offer_id} already has appointment {holder['id']}"
+    booked_offer = select(Offer.id).where(Offer.id == offer_id, IS_OFFER_BOOKED)
+    if await transaction.fetch_one(booked_offer, now=transaction.now):
+        message = f"Offer {offer_id} already has an active or completed appointment"
         raise ConflictError(message, ErrorCode.OFFER_ALREADY_BOOKED)
     appointment.offer_id = offer_id
 

@@ -11,6 +11,7 @@ from tests.appointments.helpers import (
     TUESDAY,
     book_and_confirm,
     book_appointment,
+    get_appointment,
     get_error,
     parse_istanbul_time,
     post_action,
@@ -93,6 +94,15 @@ def test_offer_can_be_booked_again_after_a_decline(patient, staff, offer):
     post_action(staff, book_offer(patient, staff, offer).json(), "decline", reason="On leave")
 
     assert book_offer(patient, staff, offer, FRIDAY).status_code == 201
+
+
+def test_cancelled_appointment_names_its_offer_until_it_is_booked_again(patient, staff, offer):
+    cancelled = post_action(patient, book_offer(patient, staff, offer).json(), "cancel").json()
+    assert cancelled["openOfferId"] == str(offer.id)
+
+    book_offer(patient, staff, offer, FRIDAY)
+
+    assert get_appointment(patient, cancelled)["openOfferId"] is None
 
 
 def test_replacement_keeps_the_offer(patient, staff, offer):

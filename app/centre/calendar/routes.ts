@@ -1,0 +1,3 @@
+import { CentreAppointmentScreen } from './CentreAppointmentScreen';
+
+export const calendarScreens = { AppointmentDetail: CentreAppointmentScreen };

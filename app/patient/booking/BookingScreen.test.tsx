@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { errorResponse, stubApi, type StubRequest } from '@/tests/api';
+import { createAppointment } from '@/tests/appointments';
+import { renderScreen } from '@/tests/render';
+import type { BookingOptions, SlotCalendar } from '@/types/generated';
+
+import { BookingScreen } from './BookingScreen';
+
+const NOTE_LABEL = 'Note for the centre (optional)';
+const options: BookingOptions = {
+  centreName: 'Boğaz Dental',
+  centreCity: 'İstanbul',
+  centreAddress: 'Bağdat Caddesi 120',
+  offer: null,
+  services: [
+    {
+      id: 'service-1',
+      areaId: 'dental',
+      name: 'Zirconia crown',
+      durationMin: 60,
+      priceMin: '9000.00',
+      priceMax: '13000.00',
+      currency: 'TRY',
+    },
+  ],
+};
+const slots: SlotCalendar = {
+  days: [
+    {
+      localDate: '2027-01-16',
+      isOpen: true,
+      slots: [
+        { startsAt: '2027-01-16T07:00:00Z', localTime: '10:00' },
+        { startsAt: '2027-01-16T11:00:00Z', localTime: '14:00' },
+      ],
+    },
+    { localDate: '2027-01-17', isOpen: false, slots: [] },
+  ],
+};
+
+let requests: StubRequest[];
+
+const getSentBodies = () =>
+  requests.filter(({ route }) => route === 'POST /appointments').map(({ body }) => body);
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+async function chooseTime(time: string) {
+  fireEvent.press(await screen.findByRole('radio', { name: time }));
+  await pressButton('Continue');
+}
+
+beforeEach(() => {
+  requests = stubApi({
+    'GET /centres/centre-1/booking-options': options,
+    'GET /services/service-1/slots': slots,
+    'POST /appointments': createAppointment({ status: 'requested' }),
+  });
+});
+
+test('sends the chosen service, slot and note', async () => {
+  renderScreen(BookingScreen, { centreId: 'centre-1' });
+
+  fireEvent.press(await screen.findByRole('radio', { name: /Zirconia crown/ }));
+  await pressButton('Continue');
+  await chooseTime('14:00');
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), ' I am nervous ');
+  await pressButton('Send request');
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  expect(getSentBodies()).toMatchObject([
+    { serviceId: 'service-1', startsAt: '2027-01-16T11:00:00Z', note: 'I am nervous' },
+  ]);
+});
+
+test('a slot taken meanwhile returns to the time step and keeps the note', async () => {
+  stubApi({ 'POST /appointments': errorResponse(409, 'slot_taken') });
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
+  await chooseTime('10:00');
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'I am nervous');
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText('That time is no longer free.')).toBeOnTheScreen();
+  await chooseTime('14:00');
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('I am nervous');
+});
+
+test('a retry repeats the client id', async () => {
+  stubApi({ 'POST /appointments': errorResponse(503, 'service_unavailable') });
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
+  await chooseTime('10:00');
+  await pressButton('Send request');
+  await screen.findByText(/unavailable for a moment/);
+  stubApi({ 'POST /appointments': createAppointment({ status: 'requested' }) });
+
+  await pressButton('Send request');
+
+  await screen.findByText('Request sent');
+  const [firstBody, secondBody] = getSentBodies();
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('a note over 500 characters is refused beside the field', async () => {
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
+  await chooseTime('10:00');
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'a'.repeat(501));
+
+  await pressButton('Send request');
+
+  expect(await screen.findByText('A note can be up to 500 characters.')).toBeOnTheScreen();
+});
+
+test('picking another day clears the chosen time', async () => {
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
+  fireEvent.press(await screen.findByRole('radio', { name: '10:00' }));
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Sunday 17 January, Closed' }));
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
+test('an archived service falls back to the service step', async () => {
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'archived-service' });
+
+  expect(await screen.findByText('What is the visit for?')).toBeOnTheScreen();
+});

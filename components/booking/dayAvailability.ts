@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+
+import type { SlotDay } from '@/types/generated';
+
+export interface DayPickerProps {
+  days: SlotDay[];
+  selectedDate: string;
+  onSelect: (date: string) => void;
+}
+
+export function describeAvailability(t: TFunction<'booking'>, { isOpen, slots }: SlotDay): string {
+  if (slots.length > 0) return t('time.freeCount', { count: slots.length });
+  return t(isOpen ? 'time.full' : 'time.closed');
+}

@@ -1,0 +1,72 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useDeviceServices, useEncryptedStorage } from '@/context/DeviceServicesContext';
+import { showToast } from '@/context/toast';
+import {
+  addEvent,
+  type CalendarContext,
+  locateEvent,
+  reconcileEvents,
+} from '@/services/calendarEvents';
+import type { AppointmentView } from '@/types/generated';
+
+import { useAppointmentCacheUpdate } from './useAppointments';
+import { useErrorToast } from './useErrorToast';
+import { useRealtimeEvent } from './useRealtimeEvent';
+
+/** The user can change the calendar, or its permission, while the app is in the background. */
+const deviceQueryOptions = { staleTime: 0, meta: { persist: false } };
+
+function useCalendarContext(): () => Promise<CalendarContext> {
+  const { t } = useTranslation('appointments');
+  const { calendar } = useDeviceServices();
+  const storage = useEncryptedStorage();
+  return async () => ({
+    calendar,
+    installationId: await storage.getInstallationId(),
+    getTitle: (centre) => t('calendarEvent.title', { centre }),
+  });
+}
+
+export function useCalendarEventLocation(appointment: AppointmentView) {
+  const loadContext = useCalendarContext();
+  return useQuery({
+    queryKey: ['calendarEventLocation', appointment.id, appointment.calendarEventId],
+    queryFn: async () => locateEvent(await loadContext(), appointment),
+    networkMode: 'always',
+    ...deviceQueryOptions,
+  }).data;
+}
+
+export function useAddToCalendar(appointmentId: string) {
+  const { t } = useTranslation(['appointments', 'common']);
+  const { calendar, links } = useDeviceServices();
+  const loadContext = useCalendarContext();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => addEvent(await loadContext(), appointmentId),
+    onSuccess: () => showToast(t('calendarEvent.added'), { tone: 'success' }),
+    onError: useErrorToast(),
+    // A second press waits for the first, and then finds its event.
+    scope: { id: 'addToCalendar' },
+    ...useAppointmentCacheUpdate(),
+  });
+
+  async function addToCalendar(): Promise<void> {
+    if ((await calendar.requestPermission()) === 'granted') return mutate();
+    const action = { label: t('common:openSettings'), onPress: () => void links.openAppSettings() };
+    showToast(t('calendarEvent.denied'), { tone: 'error', action });
+  }
+  return { addToCalendar, isPending };
+}
+
+/** Runs as a query, which repeats it on start, on foreground and on reconnect. */
+export function useCalendarEventSync(): void {
+  const loadContext = useCalendarContext();
+  const { refetch } = useQuery({
+    queryKey: ['calendarEventSync'],
+    queryFn: async () => reconcileEvents(await loadContext()),
+    ...deviceQueryOptions,
+  });
+  useRealtimeEvent('appointment.status', () => refetch());
+}

@@ -1,0 +1,61 @@
+import type { Translation } from '@/types/i18n';
+
+import type { calendar as english } from '../en/calendar';
+
+export const calendar: Translation<typeof english> = {
+  title: 'Takvim',
+  schedule: 'Program',
+  awaiting: 'Bekleyen',
+  today: 'Bugün',
+  previousWeek: 'Önceki hafta',
+  nextWeek: 'Sonraki hafta',
+  appointmentCount_one: '{{count}} randevu',
+  appointmentCount_other: '{{count}} randevu',
+  pendingCount: '{{count}} tanesi sizi bekliyor',
+  dayEmptyTitle: 'Randevu yok',
+  dayEmptyMessage: 'Bu tarihteki randevular ve talepler burada görünür.',
+  awaitingEmptyTitle: 'Yanıt bekleyen talep yok',
+  awaitingEmptyMessage: 'Yeni randevu talepleri, hastalar gönderir göndermez burada görünür.',
+  viewSchedule: 'Programı gör',
+  movesFrom: 'Mevcut randevu: {{when}}',
+  hasOffer: 'Teklif kabul edildi',
+  slotTaken: 'Onaylı bir randevuyla çakıştığı için onaylanamaz.',
+  messagePatient: 'Hastaya yaz',
+  subject: '{{patient}} · {{when}}',
+  reasonLabel: 'Gerekçe (hastaya gösterilir)',
+  reasonRequired: 'Hastaya nedenini yazın.',
+  reasonTooLong: 'Gerekçe en fazla {{max}} karakter olabilir.',
+  reasons: {
+    specialistAway: 'Uzmanımız o gün yok',
+    fullyBooked: 'O saatte doluyuz',
+    consultationFirst: 'Önce muayene gerekiyor',
+  },
+  confirm: { label: 'Onayla', done: 'Randevu onaylandı' },
+  decline: {
+    label: 'Reddet',
+    title: 'Talep reddedilsin mi?',
+    submit: 'Talebi reddet',
+    done: 'Talep reddedildi',
+  },
+  cancel: {
+    label: 'Randevuyu iptal et',
+    title: 'Randevu iptal edilsin mi?',
+    submit: 'Evet, iptal et',
+    done: 'Randevu iptal edildi',
+  },
+  complete: {
+    label: 'Tamamlandı',
+    title: 'Ziyaret gerçekleşti mi?',
+    message: 'Hastadan değerlendirme yazması istenecek. Bu işlem geri alınamaz.',
+    submit: 'Tamamlandı olarak işaretle',
+    done: 'Tamamlandı olarak işaretlendi',
+  },
+  mark_no_show: {
+    label: 'Gelmedi',
+    title: 'Hasta gelmedi mi?',
+    message: 'Hasta, randevuya gelmediğinin kaydedildiğini görecek. Bu işlem geri alınamaz.',
+    submit: 'Gelmedi olarak işaretle',
+    done: 'Gelmedi olarak işaretlendi',
+  },
+  goBack: 'Vazgeç',
+};
