@@ -4,6 +4,8 @@ import { HealthScope } from '@/app/patient/health/HealthScope';
 import { NotificationOverlay } from '@/app/shared/notifications/NotificationOverlay';
 import { ConsentSheet } from '@/components/consent/ConsentSheet';
 import { OutboxProvider } from '@/context/OutboxProvider';
+import { useAppointmentEvents } from '@/hooks/useAppointments';
+import { useCalendarEventSync } from '@/hooks/useCalendarEvents';
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
 import { useInboxEvents } from '@/hooks/useInbox';
 import { useNotificationSetup } from '@/hooks/useNotificationPermission';
@@ -27,12 +29,14 @@ export function AccountScope({ children }: PropsWithChildren) {
 function SharedScope({ children }: PropsWithChildren) {
   useCurrentUserSync();
   useThreadSync();
+  useAppointmentEvents();
   useDeviceRegistration();
   useNotificationSetup();
   return children;
 }
 
 function PatientScope({ children }: PropsWithChildren) {
+  useCalendarEventSync();
   return <HealthScope>{children}</HealthScope>;
 }
 

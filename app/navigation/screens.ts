@@ -1,4 +1,7 @@
 import { setupScreens, signInScreens } from '@/app/auth/routes';
+import { calendarScreens } from '@/app/centre/calendar/routes';
+import { appointmentScreens } from '@/app/patient/appointments/routes';
+import { bookingScreens } from '@/app/patient/booking/routes';
 import { inboxScreens } from '@/app/centre/inbox/routes';
 import { centreEditorScreens } from '@/app/centre/profile/routes';
 import { centreProfileScreens, centreSearchScreens } from '@/app/patient/centres/routes';
@@ -25,6 +28,8 @@ export const screensByStage: Record<SessionStage, Screens> = {
   setup: setupScreens,
   patient: {
     PatientTabs,
+    ...appointmentScreens,
+    ...bookingScreens,
     ...centreSearchScreens,
     ...healthScreens,
     ...patientAccountScreens,
@@ -33,6 +38,7 @@ export const screensByStage: Record<SessionStage, Screens> = {
   },
   centre: {
     CentreTabs,
+    ...calendarScreens,
     ...inboxScreens,
     ...centreEditorScreens,
     ...sharedScreens,

@@ -1,12 +1,17 @@
 """Endpoints that exist only on the dev server, for test logins and end-to-end tests."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter
 
+from dev.appointment_factory import build_appointment
 from dev.factories import build_centre, build_service
 from dev.fakes import CapturingMailer
 from esen.errors import NotFoundError
+from esen.models.appointments import AppointmentStatus
+from esen.models.centres import Service
+from esen.models.users import User
 from esen.routes.dependencies import RuntimeDep, TransactionDep
 from esen.schemas.base import Schema
 from esen.schemas.users import normalize_email
@@ -25,6 +30,11 @@ class TestCentre(Schema):
     centre_id: UUID
     service_id: UUID
     invite_code: str
+
+
+class EndedVisitCreation(Schema):
+    patient_id: UUID
+    service_id: UUID
 
 
 @router.get("/mailbox")
@@ -46,3 +56,14 @@ async def create_test_centre(body: TestCentreCreation, transaction: TransactionD
     await transaction.insert(service)
     invite_code = await issue_invite(transaction, centre.id)
     return TestCentre(centre_id=centre.id, service_id=service.id, invite_code=invite_code)
+
+
+@router.post("/ended-visits")
+async def create_ended_visit(body: EndedVisitCreation, transaction: TransactionDep) -> UUID:
+    """A confirmed appointment that ended an hour ago, which booking cannot produce."""
+    patient = await transaction.session.get_one(User, body.patient_id)
+    service = await transaction.session.get_one(Service, body.service_id)
+    starts_at = transaction.now - timedelta(hours=1, minutes=service.duration_min)
+    visit = build_appointment(patient, service, starts_at, AppointmentStatus.CONFIRMED)
+    await transaction.insert(visit)
+    return visit.id

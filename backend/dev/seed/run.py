@@ -1,6 +1,7 @@
 from sqlmodel import select
 
 from dev.seed.accounts import seed_patient_logins
+from dev.seed.appointments import seed_appointments
 from dev.seed.articles import seed_articles
 from dev.seed.centres import seed_centres
 from dev.seed.health_records import seed_health_records
@@ -16,6 +17,7 @@ SEED_STEPS = (
     seed_articles,
     seed_centres,
     seed_requests,
+    seed_appointments,
     seed_messages,
     seed_health_records,
 )
