@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ActivityIndicator } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Row, Stack, Text } from '@/components/ui';
@@ -28,6 +29,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
   const { t } = useTranslation(['attachments', 'common']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const photo = photos[index];
@@ -43,7 +45,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={photo.fileName}
       onRequestClose={onClose}
     >

@@ -3,7 +3,7 @@ import type { Translation } from '@/types/i18n';
 import type { inbox as english } from '../en/inbox';
 
 export const inbox: Translation<typeof english> = {
-  title: 'Gelen talepler',
+  title: 'Gelen kutusu',
   segments: { new: 'Yeni', offered: 'Teklifli', closed: 'Kapanan' },
   empty: {
     new: {
