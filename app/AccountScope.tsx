@@ -9,6 +9,7 @@ import { useCalendarEventSync } from '@/hooks/useCalendarEvents';
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
 import { useInboxEvents } from '@/hooks/useInbox';
 import { useNotificationSetup } from '@/hooks/useNotificationPermission';
+import { useRequestEvents } from '@/hooks/useRequests';
 import { useCurrentUserSync, useSessionStage } from '@/hooks/useSession';
 import { useThreadSync } from '@/hooks/useThreads';
 
@@ -36,6 +37,7 @@ function SharedScope({ children }: PropsWithChildren) {
 }
 
 function PatientScope({ children }: PropsWithChildren) {
+  useRequestEvents();
   useCalendarEventSync();
   return <HealthScope>{children}</HealthScope>;
 }

@@ -6,6 +6,8 @@ import { inboxScreens } from '@/app/centre/inbox/routes';
 import { centreEditorScreens } from '@/app/centre/profile/routes';
 import { centreProfileScreens, centreSearchScreens } from '@/app/patient/centres/routes';
 import { healthScreens } from '@/app/patient/health/routes';
+import { newRequestScreens } from '@/app/patient/new-request/routes';
+import { requestScreens } from '@/app/patient/requests/routes';
 import { accountScreens, patientAccountScreens } from '@/app/shared/account/routes';
 import { articleScreens } from '@/app/patient/articles/routes';
 import { messageScreens } from '@/app/shared/messages/routes';
@@ -28,6 +30,8 @@ export const screensByStage: Record<SessionStage, Screens> = {
   setup: setupScreens,
   patient: {
     PatientTabs,
+    ...newRequestScreens,
+    ...requestScreens,
     ...appointmentScreens,
     ...bookingScreens,
     ...centreSearchScreens,
