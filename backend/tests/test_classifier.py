@@ -74,6 +74,28 @@ def test_complaint_about_two_areas_gets_both(match):
     }
 
 
+@pytest.mark.parametrize(
+    "complaint",
+    [
+        "I have eczema, and no headaches or seizures",
+        "I have eczema, and my thyroid hormones are normal",
+        "Egzamam var, tiroid hormonlarım normal",
+    ],
+)
+def test_finding_that_was_ruled_out_does_not_come_first(match, complaint):
+    assert get_area_ids(match(complaint))[0] == "dermatology"
+
+
+def test_question_whether_something_is_normal_rules_nothing_out(match):
+    assert get_area_ids(match("I have a rash. My gums bleed is it normal"))[0] == "dental"
+
+
+def test_passing_remarks_do_not_hide_the_complaint_in_a_long_text(match):
+    remarks = "We moved house in spring and I have been busy at the office ever since. " * 6
+    complaint = f"{remarks}The scan shows a torn meniscus in my knee. {remarks}"
+    assert get_area_ids(match(complaint))[0] == "orthopaedics"
+
+
 def test_at_most_three_areas_are_returned(match):
     assert len(match("eczema, migraine, asthma, cataract, gallstones, tinnitus")) == 3
 

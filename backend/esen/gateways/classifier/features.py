@@ -1,7 +1,7 @@
 """Turns words into weighted word and character n-grams."""
 
 import math
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import dataclass
 from itertools import pairwise
 
@@ -9,7 +9,7 @@ from esen.gateways.classifier.words import Word, split_clauses
 
 Features = dict[str, float]
 
-CHARACTER_NGRAM_SIZES = (3, 4, 5)
+CHARACTER_NGRAM_SIZES = (3, 4)
 CHARACTER_NGRAM_WEIGHT = 0.6
 WHOLE_WORD_WEIGHT = 0.6
 STEM_WEIGHT = 0.6
@@ -39,6 +39,13 @@ def extract_spans(text: str) -> list[Span]:
             if first.is_content != second.is_content
         )
     return spans
+
+
+def get_repetition_weights(spans: list[Span]) -> list[float]:
+    """Makes n occurrences of a span count as 1 + ln(n), so that repetition cannot dominate."""
+    keys = [tuple(word.folded for word in span.words) for span in spans]
+    counts = Counter(keys)
+    return [(1 + math.log(counts[key])) / counts[key] for key in keys]
 
 
 def combine_features(spans: list[Span]) -> Features:

@@ -11,7 +11,11 @@ from sklearn.feature_extraction import DictVectorizer
 from sklearn.svm import LinearSVC
 
 from esen.gateways.classifier.area_match import AreaMatch
-from esen.gateways.classifier.features import combine_features, extract_spans
+from esen.gateways.classifier.features import (
+    combine_features,
+    extract_spans,
+    get_repetition_weights,
+)
 from esen.gateways.classifier.quotes import select_quotes
 
 FloatArray = NDArray[np.float64]
@@ -35,7 +39,7 @@ class AreaClassifier:
         self._area_ids = list(texts_by_area)
         # Off-topic text is the last class.
         texts_by_class = [*texts_by_area.values(), _load_off_topic_texts()]
-        self._vectorizer = DictVectorizer()
+        self._vectorizer = DictVectorizer(sort=False)
         matrix = self._vectorizer.fit_transform(
             combine_features(extract_spans(text)) for texts in texts_by_class for text in texts
         )
@@ -54,31 +58,30 @@ class AreaClassifier:
         if not spans:
             return []
         span_scores = self._vectorizer.transform(span.features for span in spans) @ self._weights
+        class_scores = get_repetition_weights(spans) @ span_scores
         return [
             AreaMatch(self._area_ids[index], select_quotes(text, spans, span_scores[:, index]))
-            for index in _select_area_indices(span_scores)
+            for index in _select_area_indices(class_scores, span_scores.max(axis=0))
         ]
 
 
 def _fit_class_weights(matrix: Any, is_member: NDArray[np.bool_]) -> FloatArray:
     """The SVM separates similar areas. The naive Bayes term favours an area's frequent words."""
-    svm = LinearSVC(fit_intercept=False, random_state=0).fit(matrix, is_member)
+    svm = LinearSVC(fit_intercept=False, tol=0.01, random_state=0).fit(matrix, is_member)
     log_counts = np.log(matrix.T @ is_member + NAIVE_BAYES_SMOOTHING)
     weights: FloatArray = svm.coef_[0] + NAIVE_BAYES_WEIGHT * log_counts
     return weights
 
 
-def _select_area_indices(span_scores: FloatArray) -> list[int]:
-    """`span_scores` has a row for each span and a column for each class."""
-    *area_scores, off_topic_score = span_scores.sum(axis=0)
+def _select_area_indices(class_scores: FloatArray, best_span_scores: FloatArray) -> list[int]:
+    *area_scores, off_topic_score = class_scores
     best_score = max(area_scores)
     if best_score < MIN_BEST_SCORE + OFF_TOPIC_PENALTY * max(off_topic_score, 0):
         return []
     indices = [
         index
         for index, score in enumerate(area_scores)
-        if score >= best_score * MIN_RELATIVE_SCORE
-        and span_scores[:, index].max() >= MIN_SPAN_SCORE
+        if score >= best_score * MIN_RELATIVE_SCORE and best_span_scores[index] >= MIN_SPAN_SCORE
     ]
     return sorted(indices, key=lambda index: -area_scores[index])[:MAX_AREA_COUNT]
 

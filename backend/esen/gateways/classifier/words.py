@@ -14,8 +14,8 @@ STEM_LENGTH = 5
 # A suffix also voices the stem's last consonant: "çürük" becomes "çürüğüm".
 CONSONANT_DEVOICING = str.maketrans("bdg", "ptk")
 UNSPECIFIC_WEIGHT = 0.6
-RULED_OUT_WEIGHT = 0.4
-RULED_OUT_WORD_COUNT = 4
+RULED_OUT_WEIGHT = 0.25
+RULED_OUT_WORD_COUNT = 3
 
 
 def fold_text(text: str) -> str:
@@ -70,9 +70,20 @@ def split_clauses(text: str) -> list[list[Word]]:
 def _split_words(text: str, start: int, end: int) -> list[Word]:
     matches = list(WORD_PATTERN.finditer(text, start, end))
     folded_words = [fold_text(match[0]) for match in matches]
-    words = []
-    for index, match in enumerate(matches):
-        following_words = folded_words[index + 1 : index + 1 + RULED_OUT_WORD_COUNT]
-        is_ruled_out = not WORD_LISTS["ruled_out"].isdisjoint(following_words)
-        words.append(Word(folded_words[index], match.start(), match.end(), is_ruled_out))
-    return words
+    ruled_out_indices = _find_ruled_out_indices(folded_words)
+    return [
+        Word(folded_words[index], match.start(), match.end(), index in ruled_out_indices)
+        for index, match in enumerate(matches)
+    ]
+
+
+def _find_ruled_out_indices(folded_words: list[str]) -> set[int]:
+    indices: set[int] = set()
+    for index, word in enumerate(folded_words):
+        if word in WORD_LISTS["leading_denial"]:
+            indices.update(range(index + 1, index + 1 + RULED_OUT_WORD_COUNT))
+        elif word in WORD_LISTS["trailing_denial"]:
+            neighbours = folded_words[max(index - 1, 0) : index + 2]
+            if WORD_LISTS["question_or_negation"].isdisjoint(neighbours):
+                indices.update(range(index - RULED_OUT_WORD_COUNT, index))
+    return indices
