@@ -5,6 +5,8 @@ import pytest
 
 from esen.models.notifications import Notification, NotificationKind
 from esen.services.notification_emails import email_unread_notifications
+from tests.support.messages import create_message, open_thread
+from tests.support.requests import create_request
 
 
 @pytest.fixture
@@ -45,6 +47,24 @@ def test_texts_follow_the_accept_language_header(patient, notify, language, titl
     [item] = patient.get("/notifications", headers={"Accept-Language": language}).json()["items"]
 
     assert item["title"] == title
+
+
+def test_a_request_notification_names_the_area(patient, staff):
+    create_request(patient, staff)
+
+    [item] = staff.get("/notifications").json()["items"]
+
+    assert item["areaId"] == "dental"
+
+
+def test_a_patients_message_notification_names_the_centre(patient, staff):
+    thread = open_thread(patient, staff)
+    create_message(patient, thread)
+    create_message(staff, thread)
+
+    [item] = patient.get("/notifications").json()["items"]
+
+    assert item["targetName"] == staff.centre.name
 
 
 def test_reading_a_target_leaves_other_targets_unread(patient, notify):

@@ -43,7 +43,7 @@ function WaterGoalSheet({ onClose }: { onClose: () => void }) {
         hideLabel
         control={control}
         name="waterGoalMl"
-        label={t('waterGoal.title')}
+        label={t('waterGoal.label')}
         hint={rangeMessage}
         icon="water-outline"
         suffix="ml"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card, Row, Stack, Text } from '@/components/ui';
 import { radius } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
+import { useArea, useLocalizedName } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { NotificationItem } from '@/types/generated';
 import { formatTime } from '@/utils/dates';
@@ -20,10 +21,15 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const styles = useStyles();
   const { kind, title, body, createdAt, readAt } = notification;
   const time = formatTime(createdAt, useLanguage());
+  const getName = useLocalizedName();
+  const area = useArea(notification.areaId);
+  const subject = notification.targetName ?? getName(area);
   const isUnread = readAt === null;
   return (
     <Card
-      accessibilityLabel={[isUnread && t('unread'), title, body, time].filter(Boolean).join(', ')}
+      accessibilityLabel={[isUnread && t('unread'), title, subject, body, time]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
     >
       <Row>
@@ -38,6 +44,11 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
             </Text>
             {isUnread && <View style={styles.unreadDot} />}
           </Row>
+          {subject ? (
+            <Text variant="metadataStrong" color="accent">
+              {subject}
+            </Text>
+          ) : null}
           <Text variant="metadata" color={isUnread ? 'secondary' : 'muted'}>
             {body}
           </Text>

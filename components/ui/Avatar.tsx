@@ -6,13 +6,13 @@ import { getInitials } from '@/utils/text';
 import { Tile } from './IconTile';
 import { Text } from './Text';
 
-const avatarTones: Tone[] = ['accent', 'teal', 'violet', 'rose'];
+const avatarTones: Tone[] = ['accent', 'violet', 'teal', 'rose'];
 const fontSizeRatio = 0.35;
 
 /** A name has the same tone on every screen. */
 export function getNameTone(name: string): Tone {
-  const checksum = Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
-  return avatarTones[checksum % avatarTones.length] ?? 'accent';
+  const hash = Array.from(name).reduce((sum, letter) => (sum * 27 + letter.charCodeAt(0)) % 997, 0);
+  return avatarTones[hash % avatarTones.length] ?? 'accent';
 }
 
 interface AvatarProps {

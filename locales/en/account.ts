@@ -11,6 +11,7 @@ export const account = {
   waterGoal: {
     title: 'Daily water goal',
     value: '{{amount, number}} ml',
+    label: 'Millilitres a day',
     range: 'Enter an amount from {{min, number}} to {{max, number}} ml.',
   },
   language: { title: 'Language', device: 'Same as phone', en: 'English', tr: 'Türkçe' },

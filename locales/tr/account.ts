@@ -15,13 +15,14 @@ export const account: Translation<typeof english> = {
   waterGoal: {
     title: 'Günlük su hedefi',
     value: '{{amount, number}} ml',
+    label: 'Günlük mililitre',
     range: '{{min, number}} ile {{max, number}} ml arasında bir miktar girin.',
   },
   language: { title: 'Dil', device: 'Telefonla aynı', en: 'English', tr: 'Türkçe' },
   notifications: {
     title: 'Bildirimler',
     marketplace: 'Teklifler, randevular ve mesajlar',
-    marketplaceDetail: 'Anlık bildirim, kaçırırsanız e-posta',
+    marketplaceDetail: 'Bildirim ve e-posta ile',
     reminders: 'İlaç hatırlatıcıları',
     drugNames: 'İlaç adlarını göster',
     drugNamesDetail: 'Adlar kilit ekranınızda görünebilir',

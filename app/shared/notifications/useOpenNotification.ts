@@ -1,9 +1,10 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { useMarkNotificationsRead } from '@/hooks/useNotifications';
 import { useCurrentUser } from '@/hooks/useSession';
 
 interface NotificationTarget {
+  /** Its prefix names the resource that `targetId` refers to. */
   kind: string;
   targetId: string;
 }
@@ -16,12 +17,17 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
 
   return ({ kind, targetId }) => {
     markRead.mutate({ body: { targetId } });
-    if (kind.startsWith('request_')) {
-      navigation.dispatch(
-        CommonActions.navigate(isPatient ? 'RequestDetail' : 'InboxRequest', {
+    switch (kind.split('_')[0]) {
+      case 'request':
+        return navigation.navigate(isPatient ? 'RequestDetail' : 'InboxRequest', {
           requestId: targetId,
-        }),
-      );
+        });
+      case 'appointment':
+        return navigation.navigate('AppointmentDetail', { appointmentId: targetId });
+      case 'thread':
+        return navigation.navigate('Thread', { threadId: targetId });
+      case 'centre':
+        return navigation.navigate('CentreReviews', { centreId: targetId });
     }
   };
 }

@@ -13,6 +13,10 @@ class NotificationItem(Schema):
     target_id: UUID
     title: str
     body: str
+    area_id: str | None = Field(description="The area of a target request.")
+    target_name: str | None = Field(
+        description="The service of a target appointment, or the centre of a patient's thread."
+    )
     created_at: datetime
     read_at: datetime | None
 

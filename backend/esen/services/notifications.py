@@ -4,7 +4,11 @@ from sqlalchemy import bindparam, func, select, update
 from sqlmodel import col
 
 from esen.gateways.database import Queryable
+from esen.models.appointments import Appointment
+from esen.models.centres import Centre, Service
+from esen.models.messages import Thread
 from esen.models.notifications import Notification
+from esen.models.requests import QuoteRequest
 from esen.models.users import Language
 from esen.schemas.base import Page
 from esen.schemas.notifications import NotificationItem, UnreadNotifications
@@ -17,8 +21,31 @@ MAX_UNREAD_COUNT = 100
 IS_OWNED = col(Notification.user_id) == bindparam("recipient_id")
 IS_UNREAD = col(Notification.read_at).is_(None)
 
+REQUEST_AREA_ID = (
+    select(col(QuoteRequest.area_id))
+    .where(col(QuoteRequest.id) == Notification.target_id)
+    .scalar_subquery()
+)
+APPOINTMENT_SERVICE_NAME = (
+    select(col(Service.name))
+    .join(Appointment)
+    .where(col(Appointment.id) == Notification.target_id)
+    .scalar_subquery()
+)
+THREAD_CENTRE_NAME = (
+    select(col(Centre.name))
+    .join(Thread)
+    .where(col(Thread.id) == Notification.target_id, col(Thread.patient_id) == Notification.user_id)
+    .scalar_subquery()
+)
+
 NOTIFICATIONS = PagedQuery(
-    select_fields(NotificationItem, Notification).where(IS_OWNED),
+    select_fields(
+        NotificationItem,
+        Notification,
+        area_id=REQUEST_AREA_ID,
+        target_name=func.coalesce(APPOINTMENT_SERVICE_NAME, THREAD_CENTRE_NAME),
+    ).where(IS_OWNED),
     col(Notification.created_at),
     col(Notification.id),
 )
