@@ -36,7 +36,9 @@ export function useAppointments(segment: AppointmentSegment) {
 
 function findListedAppointment(queryClient: QueryClient, appointmentId: string) {
   return LIST_OPERATIONS.flatMap((_id) =>
-    queryClient.getQueriesData<InfiniteData<{ items: AppointmentView[] }>>({ queryKey: [{ _id }] }),
+    queryClient.getQueriesData<InfiniteData<{ items: AppointmentView[] }>>({
+      queryKey: [{ _id, _infinite: true }],
+    }),
   )
     .flatMap(([, list]) => (list ? flattenPages(list) : []))
     .find(({ id }) => id === appointmentId);

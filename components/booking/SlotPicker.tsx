@@ -56,7 +56,7 @@ export function SlotPicker({ days, initialDay, value, onChange }: SlotPickerProp
           compact
           icon="calendar-clear-outline"
           title={t(day.isOpen ? 'time.fullTitle' : 'time.closedTitle')}
-          message={t('time.emptyDayMessage')}
+          message={t(day.isOpen ? 'time.fullMessage' : 'time.closedMessage')}
           action={{
             label: t('time.goToDay', { date: formatWeekdayDate(nearestDate, language) }),
             onPress: () => selectDate(nearestDate),

@@ -1,10 +1,17 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 
+import { createQueryClient } from '@/services/api/queryClient';
 import { pageOf, stubApi } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import type { AppointmentView } from '@/types/generated';
+import {
+  listAppointmentsInfiniteQueryKey,
+  listAppointmentsQueryKey,
+} from '@/types/generated/@tanstack/react-query.gen';
 
 import { AppointmentDetailScreen } from './AppointmentDetailScreen';
 import { AppointmentsScreen } from './AppointmentsScreen';
@@ -84,4 +91,18 @@ test('a review needs a rating', async () => {
   await pressButton('Submit review');
 
   expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
+});
+
+test('an appointment opens from the paged list, beside a cached single page', () => {
+  const page = pageOf([createAppointment()]);
+  const queryClient = createQueryClient(jest.fn());
+  queryClient.setQueryData(listAppointmentsQueryKey(), page);
+  queryClient.setQueryData(listAppointmentsInfiniteQueryKey(), { pages: [page], pageParams: [{}] });
+  const wrapper = ({ children }: PropsWithChildren) => (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+
+  renderScreen(AppointmentDetailScreen, params, { wrapper });
+
+  expect(screen.getByText('Zirconia crown')).toBeOnTheScreen();
 });

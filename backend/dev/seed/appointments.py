@@ -24,7 +24,7 @@ RECORDS = tomllib.loads((Path(__file__).parent / "data" / "appointments.toml").r
 SCHEDULED_DAYS = range(-3, 10)
 VISIT_TIMES = (time(9), time(11, 30), time(14), time(16))
 # One in this many upcoming visits still awaits an answer.
-REQUEST_INTERVAL = 6
+REQUEST_INTERVAL = 5
 
 
 class Scheduler:
