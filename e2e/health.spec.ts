@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { listHealthChanges } from '@/types/generated';
 
-import { type Account, createPatient } from './support/accounts';
-import { openApp } from './support/app';
-import { getDeviceState, pickDateOrTime } from './support/device';
+import { type Account, createPatient, createStaff } from './support/accounts';
+import { navigateTo, openApp } from './support/app';
+import { getDeviceState, pickDateOrTime, respondToNotification } from './support/device';
+import { DENTAL_COMPLAINT, sendCentreOffer, sendDentalRequest } from './support/requests';
 import { expect, test } from './support/test';
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -49,6 +50,18 @@ test('acceptance 10: an inactive medication has no scheduled notifications', asy
   await expect.poll(() => getReminderTimes(page)).toEqual([]);
 });
 
+test("a reminder's Taken button marks the dose and opens Health", async ({ page }) => {
+  await openHealth(page, await createPatient());
+  await addMedication(page, 'Amoxicillin');
+  await navigateTo(page, 'Account');
+
+  const deliveredAt = await page.evaluate(() => new Date());
+  const reminder = (await getDeviceState(page)).reminders.find(({ data }) => data.time === '08:00');
+  await respondToNotification(page, { action: 'taken', data: reminder!.data, deliveredAt });
+
+  await expect(getButton(page, 'Amoxicillin, Today 08:00: Taken')).toBeVisible();
+});
+
 test('two phones that were edited offline converge', async ({ page, openSecondPhone }) => {
   const patient = await createPatient();
   const countSyncedRecords = async () =>
@@ -79,4 +92,50 @@ test('two phones that were edited offline converge', async ({ page, openSecondPh
     await expect(phone.getByRole('progressbar', { name: '700 of 2,000 ml today' })).toBeVisible();
     await expect.poll(() => getReminderTimes(phone)).toEqual(['08:00', '21:30']);
   }
+});
+
+test("the next patient on a phone gets none of the previous patient's data", async ({ page }) => {
+  const [previous, next, staff] = await Promise.all([
+    createPatient(),
+    createPatient(),
+    createStaff(),
+  ]);
+  const previousRequestId = await sendDentalRequest(previous, [staff]);
+  const frames: string[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
+  );
+  await openHealth(page, previous);
+  await addMedication(page, 'Amoxicillin');
+  await page.getByRole('tab', { name: 'Requests' }).click();
+  await expect(page.getByText(DENTAL_COMPLAINT)).toBeVisible();
+
+  await navigateTo(page, 'Account');
+  await getButton(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
+  await page.waitForFunction(() => window.preview?.isSignedIn === false);
+  frames.length = 0;
+  await page.evaluate((session) => window.preview?.signIn(session), {
+    token: next.token,
+    user: next.user,
+  });
+  await page.getByRole('tab', { name: 'Requests' }).click();
+  await expect(page.getByText('No requests yet')).toBeVisible();
+  await expect.poll(() => frames.join()).toContain('ready');
+  await sendCentreOffer(staff, previousRequestId);
+  // Events arrive in order, so the next patient's own offer ends the wait for a stray one.
+  const nextRequestId = await sendDentalRequest(next, [staff]);
+  await sendCentreOffer(staff, nextRequestId);
+  await expect.poll(() => frames.join()).toContain(nextRequestId);
+
+  expect(frames.join()).not.toContain(previousRequestId);
+  expect(await getReminderTimes(page)).toEqual([]);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(
+    previous.user.id,
+  );
+  await page.getByRole('tab', { name: 'Health' }).click();
+  await expect(page.getByText('No medications yet')).toBeVisible();
 });

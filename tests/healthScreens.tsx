@@ -1,0 +1,46 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
+
+import { HealthScope } from '@/app/patient/health/HealthScope';
+import { useHealthState } from '@/hooks/useHealthRecords';
+import type { HealthRecord } from '@/types/health';
+import type { PermissionStatus } from '@/types/permissions';
+import type { User } from '@/types/session';
+
+import { createFakeDeviceServices } from './fakeDeviceServices';
+import { storeHealthRecords } from './health';
+import { createPatient } from './users';
+
+function AfterLoad({ children }: PropsWithChildren) {
+  return useHealthState(({ loadStatus }) => loadStatus === 'loaded') ? children : null;
+}
+
+/** In the app, the medication screens open from the loaded Health tab. */
+function LoadedHealthScope({ children }: PropsWithChildren) {
+  return (
+    <HealthScope>
+      <AfterLoad>{children}</AfterLoad>
+    </HealthScope>
+  );
+}
+
+export interface Setup {
+  records?: HealthRecord[];
+  profile?: Partial<User>;
+  permission?: PermissionStatus;
+}
+
+export async function createOptions({ records = [], profile, permission = 'granted' }: Setup = {}) {
+  const user = createPatient(profile);
+  const deviceServices = createFakeDeviceServices({ permissions: { notifications: permission } });
+  await storeHealthRecords(deviceServices, user.id, records);
+  return { user, deviceServices, wrapper: LoadedHealthScope };
+}
+
+/** Needs fake timers. */
+export const flushEffects = (elapsedMs = 0) => act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushEffects();
+}
