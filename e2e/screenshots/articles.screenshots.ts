@@ -19,6 +19,10 @@ async function openArticle(page: Page, title: RegExp): Promise<void> {
 }
 
 captureScreens('articles', {
+  async latest({ page }) {
+    await openApp(page, await createPatient());
+    await page.getByRole('button', { name: IMPLANT_TITLE }).scrollIntoViewIfNeeded();
+  },
   async list({ page, capture }) {
     await openList(page);
     await page.getByRole('radio').nth(1).waitFor();
