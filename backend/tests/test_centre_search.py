@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import Engine, event
 
 from dev.factories import build_centre, build_service
 from esen.clock import get_utc_now
@@ -146,6 +147,27 @@ def test_rating_order_breaks_ties_by_review_count_and_ends_with_unrated(factory,
     cards = collect_pages(patient, sort="rating", limit=1)
 
     assert [card["name"] for card in cards] == ["Best", "Many reviews", "Few reviews", "Unrated"]
+
+
+@pytest.mark.parametrize("sort", ["distance", "city", "rating"])
+def test_query_count_is_independent_of_the_result_count(factory, patient, sort):
+    def count_queries():
+        statements = []
+
+        def record_statement(_connection, _cursor, statement, *_arguments):
+            statements.append(statement)
+
+        event.listen(Engine, "before_cursor_execute", record_statement)
+        search(patient, sort=sort, origin=KADIKOY)
+        event.remove(Engine, "before_cursor_execute", record_statement)
+        return len([text for text in statements if "centre" in text or "service" in text])
+
+    factory.create_staff()
+    expected = count_queries()
+    for _ in range(10):
+        factory.create_staff()
+
+    assert count_queries() == expected > 0
 
 
 @pytest.mark.parametrize(

@@ -24,7 +24,7 @@ captureScreens('centres', {
     await page.getByText('Moda Ağız ve Diş').waitFor();
     await capture('search-by-city');
     await page.getByRole('button', { name: t('location.promptAction') }).click();
-    await page.getByText(t('search.sort.distance')).waitFor();
+    await page.getByText(t('search.sort.distance'), { exact: true }).waitFor();
     for (const name of ['Moda Ağız ve Diş', 'Boğaz Dental', 'Lale Diş Kliniği']) {
       await page.getByRole('checkbox', { name: t('compare.toggleLabel', { name }) }).click();
     }

@@ -15,9 +15,9 @@ router = APIRouter(tags=["centres"])
 
 @router.post("/centres/search")
 async def search_centres(
-    body: CentreSearch, caller: CallerDep, database: DatabaseDep
+    body: CentreSearch, caller: CallerDep, runtime: RuntimeDep
 ) -> Page[CentreCard]:
-    return await centre_search.search_centres(database, caller.id, body)
+    return await centre_search.search_centres(runtime, caller.id, body)
 
 
 @router.get("/centres/{centre_id}")

@@ -4,8 +4,7 @@ from collections.abc import Collection
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlmodel import col
+from sqlmodel import col, func, select
 
 from esen.errors import ConflictError, ErrorCode, InvalidInputError, NotFoundError
 from esen.models.areas import TreatmentArea
@@ -39,16 +38,16 @@ async def get_own_row(
 
 
 async def require_capacity(transaction: Transaction, centre_id: UUID, table: type[RowT]) -> None:
-    row_count = await transaction.session.scalar(
+    row_counts = await transaction.session.exec(
         select(func.count()).where(col(table.centre_id) == centre_id)
     )
-    if (row_count or 0) >= MAX_ROW_COUNTS[table]:
+    if row_counts.one() >= MAX_ROW_COUNTS[table]:
         message = f"A centre has at most {MAX_ROW_COUNTS[table]} {table.__name__} rows"
         raise ConflictError(message, ErrorCode.CENTRE_LIMIT_REACHED)
 
 
 async def require_known_areas(transaction: Transaction, area_ids: Collection[str]) -> None:
-    known_ids = set(await transaction.session.scalars(select(col(TreatmentArea.id))))
+    known_ids = set(await transaction.session.exec(select(col(TreatmentArea.id))))
     if unknown_ids := sorted(set(area_ids) - known_ids):
         raise InvalidInputError(f"areaIds {unknown_ids} are unknown", fields={"areaIds": "unknown"})
 
@@ -65,7 +64,7 @@ async def update_centre(
 async def update_areas(transaction: Transaction, centre_id: UUID, area_ids: list[str]) -> None:
     centre = await lock_centre(transaction, centre_id)
     await require_known_areas(transaction, area_ids)
-    service_area_ids = await transaction.session.scalars(
+    service_area_ids = await transaction.session.exec(
         select(col(Service.area_id)).where(
             col(Service.centre_id) == centre_id, col(Service.archived_at).is_(None)
         )

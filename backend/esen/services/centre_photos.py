@@ -4,8 +4,8 @@ import asyncio
 import hashlib
 from uuid import UUID, uuid4, uuid5
 
-from sqlalchemy import bindparam, select
-from sqlmodel import col
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 
 from esen.errors import NotFoundError, UnsupportedFileError
 from esen.models.attachments import AttachmentKind
@@ -67,7 +67,7 @@ async def delete_photo(transaction: Transaction, centre_id: UUID, photo_id: UUID
 
 
 async def _get_position_range(transaction: Transaction, centre_id: UUID) -> tuple[int, int]:
-    positions = await transaction.session.scalars(
+    positions = await transaction.session.exec(
         select(col(CentrePhoto.position)).where(col(CentrePhoto.centre_id) == centre_id)
     )
     ordered = sorted(positions) or [0]

@@ -97,7 +97,7 @@ async def _fetch_profile_fields(database: Queryable, centre_id: UUID) -> dict[st
     photos = [ManagedPhoto(id=row["id"], url=get_photo_url(row["id"])) for row in photo_rows]
     return centre | {
         "today": today,
-        "closed_dates": sorted(day for day in centre["closed_dates"] if day >= today),
+        "closed_dates": sorted(day for day in opening_hours.closed_dates if day >= today),
         "open_state": CentreOpenState(
             is_open=is_open,
             changes_at=CentreTime.from_datetime(changes_at, now) if changes_at else None,
