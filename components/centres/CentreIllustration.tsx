@@ -12,12 +12,11 @@ const FACADE_MARGIN = 15;
 const FACADE_TOP = 58;
 const FLOORS = [0, 1, 2, 3];
 
-/** A drawn building for a centre without photos. Its colour and width follow from the name. */
+/** A drawn building for a centre without photos. Its sign and width follow from the name. */
 export function CentreIllustration({ name }: { name: string }) {
   const palette = usePalette();
   const skyId = useId();
   const tone = getNameTone(name);
-  const skyColor = tone === 'accent' ? palette.water : palette[tone];
   const columns = Array.from({ length: 4 + (name.length % 2) }, (_, index) => index);
   const facadeWidth = (columns.length - 1) * WINDOW.columnStep + WINDOW.width + 2 * FACADE_MARGIN;
   const facadeLeft = (SCENE_WIDTH - facadeWidth) / 2;
@@ -27,8 +26,8 @@ export function CentreIllustration({ name }: { name: string }) {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={skyColor} stopOpacity={0.45} />
-            <Stop offset={1} stopColor={skyColor} stopOpacity={0.12} />
+            <Stop offset={0} stopColor={palette.water} stopOpacity={0.45} />
+            <Stop offset={1} stopColor={palette.water} stopOpacity={0.12} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${skyId})`} />
@@ -54,7 +53,7 @@ export function CentreIllustration({ name }: { name: string }) {
             <Rect x={SCENE_WIDTH / 2 - 5} y={FACADE_TOP + 16.5} width={10} height={3} rx={1} />
             <Rect x={SCENE_WIDTH / 2 - 1.5} y={FACADE_TOP + 13} width={3} height={10} rx={1} />
           </G>
-          <G fill={skyColor} fillOpacity={0.42}>
+          <G fill={palette.water} fillOpacity={0.42}>
             {FLOORS.flatMap((floor) =>
               columns.map((column) => (
                 <Rect

@@ -25,7 +25,7 @@ captureScreens('centres', {
     await capture('search-by-city');
     await page.getByRole('button', { name: t('location.promptAction') }).click();
     await page.getByText(t('search.sort.distance'), { exact: true }).waitFor();
-    for (const name of ['Moda Ağız ve Diş', 'Boğaz Dental', 'Lale Diş Kliniği']) {
+    for (const name of ['Moda Ağız ve Diş', 'Boğaz Dental', 'Ada Klinik']) {
       await page.getByRole('checkbox', { name: t('compare.toggleLabel', { name }) }).click();
     }
     await capture('search-selected');
@@ -71,7 +71,7 @@ captureScreens('centres', {
     await capture('profile');
     for (const tab of ['staff', 'hours', 'reviews'] as const) {
       await page.getByRole('tab', { name: t(`profile.tabs.${tab}`) }).click();
-      await page.mouse.wheel(0, 300);
+      await page.getByRole('tablist').last().evaluate((tabs) => tabs.scrollIntoView({ block: 'center' }));
       await capture(`profile-${tab}`);
     }
     await page.getByRole('button', { name: t('profile.report') }).scrollIntoViewIfNeeded();

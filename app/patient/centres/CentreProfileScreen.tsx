@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LocationCard } from '@/components/centres/LocationCard';
 import { ReportSheet, type ReportTarget } from '@/components/reports/ReportSheet';
@@ -17,7 +18,7 @@ import {
   SkeletonGroup,
 } from '@/components/ui';
 import { RefreshErrorNotice } from '@/components/ui/QueryView';
-import { radius, sizes } from '@/constants/dimensions';
+import { radius, sizes, spacing } from '@/constants/dimensions';
 import { useCentre } from '@/hooks/useCentres';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -27,7 +28,7 @@ import { CoverScrollView } from './CoverScrollView';
 import { ProfileSummary } from './ProfileSummary';
 import { ProfileTabs } from './ProfileTabs';
 
-export function CentreProfileScreen({ route }: ScreenProps<'CentreProfile'>) {
+export function CentreProfileScreen({ navigation, route }: ScreenProps<'CentreProfile'>) {
   const { centreId } = route.params;
   const { t } = useTranslation('centres');
   const query = useCentre(centreId);
@@ -47,6 +48,8 @@ export function CentreProfileScreen({ route }: ScreenProps<'CentreProfile'>) {
   }
 
   const hasActions = isPatient && centre.isListed;
+  const openBooking = (serviceId?: string) =>
+    navigation.navigate('Booking', { centreId, serviceId });
   const footer = hasActions && (
     <Row gap="sm">
       <IconButton
@@ -57,6 +60,13 @@ export function CentreProfileScreen({ route }: ScreenProps<'CentreProfile'>) {
         disabled={isOpeningThread}
         onPress={() => openThread({ centreId })}
       />
+      <Button
+        variant="tonal"
+        label={t('profile.requestQuote')}
+        style={styles.action}
+        onPress={() => navigation.navigate('NewRequest', { centreId })}
+      />
+      <Button label={t('profile.book')} style={styles.action} onPress={openBooking} />
     </Row>
   );
 
@@ -68,6 +78,7 @@ export function CentreProfileScreen({ route }: ScreenProps<'CentreProfile'>) {
         {!centre.isListed && <Notice tone="warning" message={t('profile.unlisted')} />}
         <ProfileTabs
           centre={centre}
+          onBookService={hasActions ? (service) => openBooking(service.id) : undefined}
           onReportReview={(id) => setReportTarget({ kind: 'review', id })}
         />
         <SectionHeader title={t('profile.location')} />
@@ -99,3 +110,7 @@ function ProfileSkeleton() {
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
+});

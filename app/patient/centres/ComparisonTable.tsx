@@ -80,7 +80,7 @@ export function ComparisonTable({ centres }: { centres: CentreProfile[] }) {
           <ComparisonRow
             centreNames={centreNames}
             columns={remaining.map((services) =>
-              services.map((service) => ({
+              services.length === 0 ? [{ value: t('compare.none'), isAbsent: true }] : services.map((service) => ({
                 value: service.name,
                 detail: formatServicePrice(service),
               })),
