@@ -71,7 +71,10 @@ captureScreens('centres', {
     await capture('profile');
     for (const tab of ['staff', 'hours', 'reviews'] as const) {
       await page.getByRole('tab', { name: t(`profile.tabs.${tab}`) }).click();
-      await page.getByRole('tablist').last().evaluate((tabs) => tabs.scrollIntoView({ block: 'center' }));
+      await page
+        .getByRole('tablist')
+        .last()
+        .evaluate((tabs) => tabs.scrollIntoView({ block: 'center' }));
       await capture(`profile-${tab}`);
     }
     await page.getByRole('button', { name: t('profile.report') }).scrollIntoViewIfNeeded();

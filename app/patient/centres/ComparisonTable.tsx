@@ -80,10 +80,12 @@ export function ComparisonTable({ centres }: { centres: CentreProfile[] }) {
           <ComparisonRow
             centreNames={centreNames}
             columns={remaining.map((services) =>
-              services.length === 0 ? [{ value: t('compare.none'), isAbsent: true }] : services.map((service) => ({
-                value: service.name,
-                detail: formatServicePrice(service),
-              })),
+              services.length === 0
+                ? [{ value: t('compare.none'), isAbsent: true }]
+                : services.map((service) => ({
+                    value: service.name,
+                    detail: formatServicePrice(service),
+                  })),
             )}
           />
         </ListGroup>
