@@ -6,7 +6,7 @@ import drugNames from '@/assets/drugNames.json';
 
 import { foldText } from './text';
 
-export interface DrugName {
+interface DrugName {
   name: string;
   rxcui: string | null;
 }

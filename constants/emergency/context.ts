@@ -1,6 +1,6 @@
 /** Words that set the scope of a match: negation, clause boundaries and time. */
 
-export interface NegationGrammar {
+interface NegationGrammar {
   /** 1 when the negator precedes what it negates, -1 when it follows. */
   direction: 1 | -1;
   negators: string;

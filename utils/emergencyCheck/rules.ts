@@ -16,7 +16,7 @@ export interface CompiledSign {
   routineContexts: Phrase[];
 }
 
-export interface Rules {
+interface Rules {
   compiler: PhraseCompiler;
   emergencySigns: CompiledSign[];
   supportingSigns: CompiledSign[];
