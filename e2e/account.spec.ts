@@ -1,15 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { createRequest, getInboxRequest } from '@/types/generated';
+import { getInboxRequest } from '@/types/generated';
 
 import { createCentre, createEmail, createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
 import { API_URL } from './support/environment';
+import { DENTAL_COMPLAINT, sendDentalRequest } from './support/requests';
 import { expect, test } from './support/test';
-
-const complaint = 'My lower back tooth broke and it aches with cold drinks.';
 
 async function signInByEmail(page: Page) {
   const email = createEmail();
@@ -21,20 +18,6 @@ async function signInByEmail(page: Page) {
   await codeField.waitFor();
   const mailbox = await page.request.get(`${API_URL}/dev/mailbox`, { params: { email } });
   await codeField.fill((await mailbox.json()).code);
-}
-
-async function createParticipants() {
-  const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
-  async function sendRequest() {
-    const body = {
-      clientId: randomUUID(),
-      complaint,
-      areaId: 'dental',
-      centreIds: [staff.centreId],
-    };
-    return (await createRequest({ client: patient.client, body })).data;
-  }
-  return { patient, staff, sendRequest };
 }
 
 test('a new patient signs in by code, onboards and reaches Home', async ({ page }) => {
@@ -65,23 +48,26 @@ test('staff join a centre with its invite code and reach the Inbox', async ({ pa
 });
 
 test('a banner opens the request that it announces', async ({ page }) => {
-  const { staff, sendRequest } = await createParticipants();
-  const socket = page.waitForEvent('websocket', (candidate) => candidate.url().endsWith('/ws'));
+  const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
+  const socket = page.waitForEvent('websocket', {
+    predicate: (candidate) => candidate.url().endsWith('/ws'),
+    timeout: 0,
+  });
   const ready = socket.then((opened) => opened.waitForEvent('framereceived'));
   await openApp(page, staff);
   await ready;
 
-  await sendRequest();
+  await sendDentalRequest(patient, [staff]);
   await page.getByRole('alert').getByRole('button', { name: 'New request' }).click();
 
   await expect(page.getByRole('button', { name: /offer/i })).toBeVisible();
 });
 
 test('a patient sees who opened a request and ends that centre’s access', async ({ page }) => {
-  const { patient, staff, sendRequest } = await createParticipants();
-  const request = await sendRequest();
+  const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
+  const requestId = await sendDentalRequest(patient, [staff]);
   const openRequest = () =>
-    getInboxRequest({ client: staff.client, path: { request_id: request.id } });
+    getInboxRequest({ client: staff.client, path: { request_id: requestId } });
   await openRequest();
   await openApp(page, patient);
   await navigateTo(page, 'AccessLog');
@@ -92,7 +78,7 @@ test('a patient sees who opened a request and ends that centre’s access', asyn
   await page.getByRole('button', { name: 'End access' }).click();
 
   await expect(page.getByText('No centre has access')).toBeVisible();
-  expect(JSON.stringify((await openRequest()).data)).not.toContain(complaint);
+  expect(JSON.stringify((await openRequest()).data)).not.toContain(DENTAL_COMPLAINT);
 });
 
 test('a patient downloads their data as one archive', async ({ page }) => {
