@@ -35,7 +35,7 @@ def _load_word_lists() -> dict[str, frozenset[str]]:
 WORD_LISTS = _load_word_lists()
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Word:
     """`start` and `end` index the original text, so that a quote keeps the patient's spelling."""
 
