@@ -38,7 +38,7 @@ export const baseConfig = {
       timeout: 180_000,
     },
     {
-      command: `npx expo export -p web && npx expo serve --port ${APP_PORT}`,
+      command: `npx expo export -p web --no-minify && npx expo serve --port ${APP_PORT}`,
       cwd: path.join(PROJECT_DIRECTORY, 'dev'),
       port: Number(APP_PORT),
       reuseExistingServer: !process.env.CI,
