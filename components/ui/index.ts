@@ -11,7 +11,6 @@ export { DayHeading } from './DayHeading';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';
-export { ErrorState } from './ErrorState';
 export { FadeIn } from './FadeIn';
 export { Field, FieldError, SelectField } from './Field';
 export { FormTextField } from './FormTextField';

@@ -34,5 +34,5 @@ class Notification(Entity, table=True):
 
     user_id: UUID = Field(foreign_key="user.id", ondelete="CASCADE")
     kind: NotificationKind = Field(sa_type=create_enum_type(NotificationKind))
-    target_id: UUID
+    target_id: UUID = Field(index=True)
     read_at: datetime | None = None
