@@ -25,7 +25,7 @@ AREA_TEXTS = AREA_IDS.add_columns(
 
 class Matcher(Protocol):
     async def prepare(self) -> None:
-        """Does slow set-up ahead of the first `match` call."""
+        """Starts slow set-up ahead of the first `match` call, without waiting for it."""
 
     async def match(self, text: str) -> list[AreaMatch]:
         """Returns the areas that fit `text`, best first, or none for off-topic text."""
@@ -43,19 +43,20 @@ class ClassifierMatcher:
         self._training: asyncio.Task[AreaClassifier] | None = None
 
     async def prepare(self) -> None:
-        await self._get_classifier()
+        await self._ensure_training()
 
     async def match(self, text: str) -> list[AreaMatch]:
-        classifier = await self._get_classifier()
+        # Concurrent callers share one training run, which outlives a caller's timeout.
+        classifier = await asyncio.shield(await self._ensure_training())
         return await asyncio.to_thread(classifier.classify, text)
 
-    async def _get_classifier(self) -> "AreaClassifier":
+    async def _ensure_training(self) -> "asyncio.Task[AreaClassifier]":
+        """Returns the training run for the current rows, and starts it if there is none."""
         area_versions = await self._database.fetch_all(AREA_VERSIONS)
         if self._training is None or area_versions != self._area_versions:
             self._area_versions = area_versions
             self._training = asyncio.create_task(self._train())
-        # Concurrent callers share one training run, which outlives a caller's timeout.
-        return await asyncio.shield(self._training)
+        return self._training
 
     async def _train(self) -> "AreaClassifier":
         try:
