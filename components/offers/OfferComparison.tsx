@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedScrollHandler,
@@ -10,6 +10,7 @@ import Animated, {
 
 import { Avatar, Button, Card, Icon, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
+import { maxFontScales } from '@/constants/typography';
 import { createStyleHook } from '@/context/theme';
 import { useArea, useLocalizedName } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -17,8 +18,9 @@ import { formatDayMonth } from '@/utils/dates';
 import { formatPriceRange } from '@/utils/money';
 import type { RankedOffer } from '@/utils/offers';
 
-const LABEL_WIDTH = 104;
-const MIN_COLUMN_WIDTH = 100;
+// Three offers fit a 390-point screen at the default text size.
+const LABEL_WIDTH = 100;
+const MIN_COLUMN_WIDTH = 82;
 
 interface OfferComparisonProps {
   offers: RankedOffer[];
@@ -35,7 +37,10 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
   const inclusions = useArea(areaId)?.inclusions ?? [];
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
-  const rowProps = { offers, scrollX };
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = LABEL_WIDTH * Math.min(fontScale, maxFontScales.largeText);
+  const width = labelWidth + offers.length * MIN_COLUMN_WIDTH * fontScale;
+  const rowProps = { offers, scrollX, labelWidth };
 
   return (
     <Card padded={false}>
@@ -46,16 +51,12 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
         scrollEventThrottle={1}
         contentContainerStyle={styles.scrollContent}
       >
-        <View
-          role="table"
-          aria-label={t('table.label')}
-          style={[styles.table, { width: LABEL_WIDTH + offers.length * MIN_COLUMN_WIDTH }]}
-        >
+        <View role="table" aria-label={t('table.label')} style={[styles.table, { width }]}>
           <TableRow {...rowProps}>
             {({ centre }) => (
               <>
                 <Avatar name={centre.name} size={36} />
-                <Text variant="metadataStrong" align="center">
+                <Text variant="badge" align="center" numberOfLines={3}>
                   {centre.name}
                 </Text>
               </>
@@ -64,7 +65,7 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
           <TableRow {...rowProps} label={t('table.price')}>
             {({ priceMin, priceMax, currency, isLowest }) => (
               <>
-                <Text variant="cardTitle" align="center">
+                <Text variant="metadataStrong" align="center">
                   {formatPriceRange(priceMin, priceMax, currency, language)}
                 </Text>
                 {isLowest && (
@@ -119,17 +120,21 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
 
 interface TableRowProps {
   label?: string;
+  labelWidth: number;
   offers: RankedOffer[];
   scrollX: SharedValue<number>;
   children: (offer: RankedOffer) => ReactNode;
 }
 
-function TableRow({ label, offers, scrollX, children }: TableRowProps) {
+function TableRow({ label, labelWidth, offers, scrollX, children }: TableRowProps) {
   const styles = useStyles();
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   return (
     <View role="row" style={styles.row}>
-      <Animated.View role={label ? 'rowheader' : 'cell'} style={[styles.label, stickyStyle]}>
+      <Animated.View
+        role={label ? 'rowheader' : 'cell'}
+        style={[styles.label, { width: labelWidth }, stickyStyle]}
+      >
         <Text variant="metadata" color="secondary">
           {label}
         </Text>
@@ -162,9 +167,8 @@ const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', backgroundColor: palette.surface },
   label: {
     zIndex: 1,
-    width: LABEL_WIDTH,
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRightWidth: 1,
@@ -176,8 +180,8 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
-    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
-  acceptButton: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
+  acceptButton: { alignSelf: 'stretch', paddingHorizontal: 0 },
 }));

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
@@ -27,7 +28,7 @@ export function OfferTerms({ offer, areaId, children }: OfferTermsProps) {
   const hasEnded = offer.status === 'expired' || offer.status === 'withdrawn';
   return (
     <Stack gap="sm">
-      <Row wrap align="baseline" justify="space-between" style={styles.wrappedRow}>
+      <View style={[styles.wrappedRow, styles.priceRow]}>
         <Text variant="price" color={hasEnded ? 'muted' : 'text'}>
           {formatPriceRange(offer.priceMin, offer.priceMax, offer.currency, language)}
         </Text>
@@ -36,11 +37,11 @@ export function OfferTerms({ offer, areaId, children }: OfferTermsProps) {
             {t('validUntil', { date: formatDayMonth(offer.validUntil, language) })}
           </Text>
         )}
-      </Row>
+      </View>
       {children}
       {offer.note ? <Text color="secondary">{offer.note}</Text> : null}
       {inclusions?.length ? (
-        <Row wrap style={styles.wrappedRow}>
+        <View style={styles.wrappedRow}>
           {inclusions.map((inclusion) => (
             <Row key={inclusion.id} gap="xs">
               <Icon name="checkmark-circle" size={15} color={hasEnded ? 'muted' : 'success'} />
@@ -49,12 +50,13 @@ export function OfferTerms({ offer, areaId, children }: OfferTermsProps) {
               </Text>
             </Row>
           ))}
-        </Row>
+        </View>
       ) : null}
     </Stack>
   );
 }
 
 const useStyles = createStyleHook(() => ({
-  wrappedRow: { rowGap: spacing.xs },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  priceRow: { alignItems: 'baseline', justifyContent: 'space-between' },
 }));

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { createRequest, type OfferCreation, sendOffer } from '@/types/generated';
+import { expect } from '@playwright/test';
+
+import { createRequest, matchComplaint, type OfferCreation, sendOffer } from '@/types/generated';
 
 import type { Account } from './accounts';
 
 /** 50 characters. */
 export const DENTAL_COMPLAINT = 'I have a cavity in my molar and need a filling now';
+
+/** The classifier trains in the background after the server starts, and times out until then. */
+export async function waitForMatcher({ client }: Account): Promise<void> {
+  await expect(() => matchComplaint({ client, body: { text: DENTAL_COMPLAINT } })).toPass();
+}
 
 /** A valid PNG of one pixel. */
 export function createPhoto(name: string) {

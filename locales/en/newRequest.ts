@@ -20,7 +20,7 @@ export const newRequest = {
   },
   complaint: {
     heading: 'What do you need help with?',
-    description: 'Say it in your own words. We’ll suggest a treatment area.',
+    description: 'Say it in your own words, and we’ll suggest the treatment area that fits.',
     label: 'Your complaint',
     placeholder: 'My back tooth aches when I drink something cold. It started last week…',
     remaining_one: '{{count}} more character to go',

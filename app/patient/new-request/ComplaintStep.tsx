@@ -70,7 +70,7 @@ export function ComplaintStep() {
     >
       <ScrollContent>
         <StepHeading title={t('complaint.heading')} description={t('complaint.description')} />
-        <EmergencyBanner text={complaint} />
+        <EmergencyBanner compact text={complaint} />
         <TextField
           multiline
           hideLabel

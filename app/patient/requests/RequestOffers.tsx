@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AcceptOfferSheet } from '@/components/offers/AcceptOfferSheet';
 import { ActiveOffers } from '@/components/offers/ActiveOffers';
 import { OfferCard } from '@/components/offers/OfferCard';
-import { EmptyState, SectionHeader } from '@/components/ui';
+import { Card, EmptyState, SectionHeader } from '@/components/ui';
 import { useOrigin } from '@/hooks/useOrigin';
 import type { OfferDetail, OfferStatus, RequestDetail } from '@/types/generated';
 import { getDistanceKm } from '@/utils/geo';
@@ -64,12 +64,14 @@ function NoOffers({ request }: { request: RequestDetail }) {
     ({ status, revokedAt }) => status !== 'declined' && revokedAt === null,
   );
   return (
-    <EmptyState
-      compact
-      tone={canReceiveOffers ? 'accent' : 'warning'}
-      icon={canReceiveOffers ? 'hourglass-outline' : 'business-outline'}
-      title={t(canReceiveOffers ? 'awaitingOffers' : 'detail.declinedTitle')}
-      message={t(canReceiveOffers ? 'detail.awaitingMessage' : 'detail.declinedMessage')}
-    />
+    <Card>
+      <EmptyState
+        compact
+        tone={canReceiveOffers ? 'accent' : 'warning'}
+        icon={canReceiveOffers ? 'hourglass-outline' : 'business-outline'}
+        title={t(canReceiveOffers ? 'awaitingOffers' : 'detail.declinedTitle')}
+        message={t(canReceiveOffers ? 'detail.awaitingMessage' : 'detail.declinedMessage')}
+      />
+    </Card>
   );
 }
