@@ -69,6 +69,11 @@ export function DoseChips({ doses, now }: { doses: Dose[]; now: Date }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: spacing.xs + spacing.xxs,
+  },
   chip: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

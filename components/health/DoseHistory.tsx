@@ -12,7 +12,7 @@ import { getDoseInstant, getDoses, getRecentDates } from '@/utils/doses';
 
 import { DoseChips } from './DoseChips';
 
-const DAY_COLUMN_WIDTH = 52;
+const DAY_COLUMN_WIDTH = 42;
 
 export function DoseHistory(props: { medication: MedicationRecord; now: Date }): ReactElement {
   const { medication, now } = props;
