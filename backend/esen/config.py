@@ -1,7 +1,18 @@
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_DISTINCT_CHARACTERS = 16
+
+
+def reject_weak_secret(secret: SecretStr) -> SecretStr:
+    if len(set(secret.get_secret_value())) < MIN_DISTINCT_CHARACTERS:
+        raise ValueError("is too repetitive; use the output of `esen keys generate`")
+    return secret
+
+
+NonEmptyText = Annotated[str, Field(min_length=1)]
 
 
 class Settings(BaseSettings):
@@ -9,18 +20,20 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://")]
     database_pool_size: int = 10
-    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    secret_key: Annotated[SecretStr, Field(min_length=32), AfterValidator(reject_weak_secret)]
     encryption_keys: SecretStr
-    file_storage_url: str
+    file_storage_url: NonEmptyText
+    # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
+    trusted_proxies: str = "127.0.0.1"
 
-    smtp_host: str
+    smtp_host: NonEmptyText
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_sender: str
+    mail_sender: Annotated[str, Field(pattern=r"\S@\S")]
 
     code_hash_rounds: int = 10
     code_resend_seconds: int = 60

@@ -57,6 +57,10 @@ class EsenError(Exception):
         self.fields = fields
 
 
+class ConfigurationError(EsenError):
+    """The message names the setting or the command that fixes it."""
+
+
 class UnauthorizedError(EsenError):
     status_code = 401
     default_code = ErrorCode.UNAUTHORIZED

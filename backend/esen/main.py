@@ -35,6 +35,7 @@ from esen.routes import (
 from esen.routes.body_limit import BodyLimitMiddleware
 from esen.routes.error_handlers import register_error_handlers
 from esen.routes.openapi import EsenApi
+from esen.routes.request_log import RequestLogMiddleware
 from esen.schemas.base import ErrorResponse
 from esen.services.runtime import Runtime
 
@@ -76,6 +77,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.runtime = Runtime(settings, gateways)
     app.state.hub = SocketHub()
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

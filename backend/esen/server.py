@@ -2,6 +2,7 @@ import uvicorn
 from fastapi import FastAPI
 
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
+SHUTDOWN_TIMEOUT_SECONDS = 20
 
 
 def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
@@ -11,6 +12,9 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         port=port,
         # uvicorn's access log contains query strings: search text, coordinates and signatures.
         access_log=False,
+        log_config=None,
+        forwarded_allow_ips=app.state.runtime.settings.trusted_proxies,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         # Halves the memory of an idle socket; frames are too small to gain from compression.
         ws_per_message_deflate=False,

@@ -13,6 +13,7 @@ from esen.security.encryption import KeyRing
 class Gateways:
     database: Database
     file_storage: FileStorage
+    key_ring: KeyRing
     mailer: Mailer
     matcher: Matcher
     push: PushGateway
@@ -24,6 +25,7 @@ def create_gateways(settings: Settings) -> Gateways:
     return Gateways(
         database=database,
         file_storage=FileStorage(settings.file_storage_url, key_ring),
+        key_ring=key_ring,
         mailer=SmtpMailer(settings),
         matcher=ClassifierMatcher(database),
         push=SocketPushGateway(database),

@@ -24,5 +24,17 @@ class FileStorage:
         with suppress(FileNotFoundError):
             await asyncio.to_thread(self._files.fs.rm_file, f"{self._files.root}/{storage_key}")
 
+    async def reencrypt(self, storage_key: str) -> None:
+        """Does nothing when the file already has the active key."""
+        await asyncio.to_thread(self._replace_ciphertext, storage_key)
+
+    def _replace_ciphertext(self, storage_key: str) -> None:
+        path, prefix = f"{self._files.root}/{storage_key}", self._key_ring.active_prefix
+        if self._files.fs.cat_file(path, start=0, end=len(prefix)) != prefix:
+            # Moved into place, so that an interrupted run leaves the old file whole.
+            content = self._key_ring.decrypt(self._files[storage_key])
+            self._encrypt_and_write(f"{storage_key}.new", content)
+            self._files.fs.mv(f"{path}.new", path)
+
     def _encrypt_and_write(self, storage_key: str, content: bytes) -> None:
         self._files[storage_key] = self._key_ring.encrypt(content)

@@ -22,6 +22,9 @@ SQLModel.metadata.naming_convention = {
 class Table(SQLModel):
     """Base of every table. The table name is the class name in snake case."""
 
+    # A logged validation error would otherwise contain health text.
+    model_config = {"hide_input_in_errors": True}
+
     @declared_attr.directive
     def __tablename__(cls) -> str:  # noqa: N805
         return re.sub(r"(?<!^)(?=[A-Z])", "_", cls.__name__).lower()

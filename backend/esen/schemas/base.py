@@ -17,6 +17,8 @@ class Schema(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        # A logged validation error would otherwise contain health text.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

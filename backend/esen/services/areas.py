@@ -7,7 +7,7 @@ from sqlmodel import col
 from esen.errors import InvalidInputError
 from esen.gateways.database import Queryable
 from esen.models.areas import TreatmentArea
-from esen.schemas.areas import Area
+from esen.schemas.areas import Area, AreaFile
 from esen.schemas.base import Page
 from esen.services.queries import PagedQuery, PageRequest, select_fields
 from esen.services.transaction import Transaction
@@ -34,12 +34,11 @@ async def get_area(database: Queryable, area_id: str) -> Area:
 
 
 def parse_area_file(area_id: str, toml_text: str) -> TreatmentArea:
-    values = tomllib.loads(toml_text)
-    terms = values.pop("terms_tr", []) + values.pop("terms_en", [])
-    examples = values.pop("examples_tr", []) + values.pop("examples_en", [])
-    return TreatmentArea.model_validate(
-        values | {"id": area_id, "terms": terms, "examples": examples}
-    )
+    area_file = AreaFile.model_validate(tomllib.loads(toml_text) | {"id": area_id})
+    values = area_file.model_dump(by_alias=False)
+    for name in ("terms", "examples"):
+        values[name] += values.pop(f"{name}_tr") + values.pop(f"{name}_en")
+    return TreatmentArea(**values)
 
 
 def load_bundled_areas() -> list[TreatmentArea]:
