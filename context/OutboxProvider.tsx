@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
 
 import type { ApiError } from '@/services/api/errors';
-import { cacheSentMessage } from '@/services/api/messageCache';
+import { cacheSentMessage, isThreadOpen } from '@/services/api/messageCache';
 import { i18n } from '@/services/i18n';
 import { isTransient } from '@/services/sync/messageDelivery';
 import { Outbox } from '@/services/sync/outbox';
@@ -15,12 +15,13 @@ import { showToast } from './toast';
 
 const OutboxContext = createContext<Outbox | null>(null);
 
-function showSendError({ code }: ApiError): void {
+function showSendError({ code }: ApiError, isMessageVisible: boolean): void {
   if (code === 'consent_required') return useConsentSheet.getState().open();
-  const message = isTransient(code)
-    ? i18n.t('messages:sendFailed')
-    : i18n.t([`errors:${code}`, 'errors:unexpected']);
-  showToast(message, { tone: 'error' });
+  if (!isTransient(code)) {
+    return showToast(i18n.t([`errors:${code}`, 'errors:unexpected']), { tone: 'error' });
+  }
+  // An open thread marks the message itself, and a toast would cover its retry button.
+  if (!isMessageVisible) showToast(i18n.t('messages:sendFailed'), { tone: 'error' });
 }
 
 /** Sends the account's queued messages for as long as the session lasts, on any screen. */
@@ -37,7 +38,8 @@ export function OutboxProvider({ children }: PropsWithChildren) {
         uploader,
         createUuid,
         onDelivered: (message) => cacheSentMessage(queryClient, message),
-        onError: showSendError,
+        onError: (error, threadId) =>
+          showSendError(error, threadId !== undefined && isThreadOpen(queryClient, threadId)),
       }),
   );
   useEffect(() => outbox.start(), [outbox]);

@@ -57,7 +57,11 @@ export function VoiceContent({ file, isOutgoing }: { file: ChatFile; isOutgoing:
         onPress={status ? undefined : togglePlayback}
         style={styles.track}
       >
-        <Waveform levels={TRACK_LEVELS} color={color} progress={positionSec / durationSec} />
+        <Waveform
+          levels={TRACK_LEVELS}
+          color={color}
+          progress={status && positionSec / durationSec}
+        />
       </Pressable>
       <Text variant="metadata" color={isOutgoing ? 'onAccent' : 'secondary'} style={styles.time}>
         {formatDuration(status ? positionSec : durationSec)}

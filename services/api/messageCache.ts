@@ -55,3 +55,8 @@ export function dropOlderPages(queryClient: QueryClient, threadId: string): void
   queryClient.setQueryData(queryKey, firstPage);
   void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 }
+
+export function isThreadOpen(queryClient: QueryClient, threadId: string): boolean {
+  const { queryKey } = getMessagesOptions(threadId);
+  return queryClient.getQueryCache().find({ queryKey, type: 'active' }) !== undefined;
+}

@@ -168,7 +168,9 @@ test('a rejected file is reported, and does not hold up the next message', async
   await app.outbox.enqueue(THREAD_ID, { body: 'after' });
   await advanceTime(MINUTE_MS);
 
-  expect(harness.onError.mock.calls).toEqual([[new ApiError('unsupported_file', '', 415)]]);
+  expect(harness.onError.mock.calls).toEqual([
+    [new ApiError('unsupported_file', '', 415), THREAD_ID],
+  ]);
   expect([app.getStates(), listBodies()]).toEqual([[], ['after']]);
 });
 

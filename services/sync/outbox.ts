@@ -31,7 +31,8 @@ export interface OutboxOptions {
   createUuid: () => string;
   /** Settles before the message leaves the outbox, so that it is never missing from the screen. */
   onDelivered: (message: ThreadMessage) => Promise<void> | void;
-  onError: (error: ApiError) => void;
+  /** `threadId` is set when a message failed, and undefined when the storage did. */
+  onError: (error: ApiError, threadId?: string) => void;
 }
 
 /** Sends each thread's messages one at a time, in the order in which they were written. */
@@ -169,7 +170,7 @@ export class Outbox {
   }
 
   private async handleFailure(message: OutboxMessage, error: ApiError): Promise<void> {
-    this.options.onError(error);
+    this.options.onError(error, message.threadId);
     if (REJECTED_FILE_CODES.includes(error.code)) return this.remove(message.clientId);
     // The later messages fail with it: sending them would break the order.
     this.store.updateMessages((item) => item.threadId === message.threadId, {
