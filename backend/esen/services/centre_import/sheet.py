@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from dataclasses import dataclass
 
 from esen.errors import InvalidInputError
@@ -58,7 +59,8 @@ class Sheet:
 
 def read_sheet(csv_text: str) -> Sheet:
     """Skips title rows above the header, empty rows, repeated headers and unknown columns."""
-    tables = [_split_rows(csv_text, delimiter) for delimiter in DELIMITERS]
+    composed_text = unicodedata.normalize("NFC", csv_text)
+    tables = [_split_rows(composed_text, delimiter) for delimiter in DELIMITERS]
     candidates = [(table, index) for table in tables for index in range(len(table))]
     if not candidates:
         raise InvalidInputError("The file is empty")
