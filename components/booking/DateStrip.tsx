@@ -8,7 +8,8 @@ import type { SlotDay } from '@/types/generated';
 
 import { type DayPickerProps, describeAvailability } from './dayAvailability';
 
-const tileWidth = 60;
+/** At the common phone widths, the last tile in view is cut off and so invites a swipe. */
+const tileWidth = 56;
 const tileStride = tileWidth + spacing.sm;
 
 export function DateStrip({ days, selectedDate, onSelect }: DayPickerProps) {

@@ -9,6 +9,5 @@ export interface DayPickerProps {
 }
 
 export function describeAvailability(t: TFunction<'booking'>, { isOpen, slots }: SlotDay): string {
-  if (slots.length > 0) return t('time.freeCount', { count: slots.length });
-  return t(isOpen ? 'time.full' : 'time.closed');
+  return isOpen ? t('time.freeCount', { count: slots.length }) : t('time.closed');
 }

@@ -4,7 +4,7 @@ import { type AppointmentStatus, listAppointments } from '@/types/generated';
 
 import { type Account, createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
-import { bookFirstSlot, createEndedVisit } from '../support/appointments';
+import { bookConfirmedVisit, bookFirstSlot, createEndedVisit } from '../support/appointments';
 import { setDeviceState } from '../support/device';
 import { captureScreens } from './captureScreens';
 
@@ -60,15 +60,35 @@ captureScreens('appointments', {
     await page.getByText(getT('common')('loadFailed')).waitFor();
   },
 
-  async cancel({ page, getT, capture }) {
+  async 'calendar-denied'({ page, getT, capture }) {
     const t = getT('appointments');
     await openSeededAppointment(page, 'confirmed');
     await capture('confirmed');
-    await page.getByRole('button', { name: t('actions.cancel') }).scrollIntoViewIfNeeded();
+    await pressButton(page, t('actions.cancel'));
+    await capture('cancel');
+    await pressButton(page, t('cancelSheet.keep'));
     await setDeviceState(page, { permissions: { calendar: 'denied' } });
     await pressButton(page, t('calendarEvent.add'));
-    await capture('calendar-denied');
-    await pressButton(page, t('actions.cancel'));
+  },
+
+  async rescheduling({ page, getT, capture }) {
+    const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
+    const { id: appointmentId } = await bookConfirmedVisit(patient, staff);
+    await openApp(page, patient);
+    await navigateTo(page, 'AppointmentDetail', { appointmentId });
+    await pressButton(page, getT('appointments')('calendarEvent.add'));
+    await pressButton(page, getT('appointments')('actions.reschedule'));
+    await page
+      .getByRole('radio', { name: /^\d\d:\d\d$/ })
+      .last()
+      .click();
+    await pressButton(page, getT('common')('continue'));
+    await capture('reschedule-summary');
+    await pressButton(page, getT('booking')('summary.send'));
+    await pressButton(page, getT('booking')('sent.view'));
+    await capture('replacement');
+    await pressButton(page, getT('appointments')('notice.viewCurrent'));
+    await page.getByText(getT('appointments')('calendarEvent.present')).last().waitFor();
   },
 
   requested: ({ page }) => openSeededAppointment(page, 'requested'),

@@ -16,7 +16,6 @@ export const booking = {
     nextMonth: 'Next month',
     freeCount: '{{count}} free',
     closed: 'Closed',
-    full: 'No slots',
     night: 'Night',
     morning: 'Morning',
     afternoon: 'Afternoon',

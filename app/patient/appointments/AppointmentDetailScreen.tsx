@@ -49,14 +49,14 @@ function AppointmentDetails({ appointment }: { appointment: AppointmentView }) {
           {reviewText ? <Text>{reviewText}</Text> : null}
         </TitledCard>
       )}
-      <AppointmentTimeline appointment={appointment} />
       {(status === 'requested' || status === 'confirmed') && <LocationCard centre={centre} />}
+      <ChangeActions appointment={appointment} />
+      <AppointmentTimeline appointment={appointment} />
       {note ? (
         <TitledCard title={t('details.ownNote')}>
           <Text>{note}</Text>
         </TitledCard>
       ) : null}
-      <ChangeActions appointment={appointment} />
     </>
   );
 }
