@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, or_
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, case, exists, func, or_, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -56,8 +56,34 @@ IS_SLOT_TAKEN = exists().where(
     has_status(Competitor, AppointmentStatus.CONFIRMED),
     overlaps_period(Competitor, Appointment.starts_at, Appointment.ends_at),
     # Only an upcoming appointment can be cancelled in favour of its replacement.
-    col(Competitor.id).is_distinct_from(Replaced.id),
+    or_(
+        col(Competitor.id).is_distinct_from(Appointment.replaces_appointment_id),
+        col(Competitor.starts_at) <= NOW,
+    ),
 )
+IS_REPLACED = and_(
+    col(Replaced.id) == Appointment.replaces_appointment_id,
+    is_upcoming(Appointment),
+    is_upcoming(Replaced),
+)
+# At most one row matches: RESCHEDULE is not allowed while one does.
+IS_REPLACEMENT = and_(
+    col(Replacement.replaces_appointment_id) == Appointment.id,
+    or_(
+        and_(is_upcoming(Appointment), is_upcoming(Replacement)),
+        and_(
+            col(Appointment.closure_cause) == ClosureCause.RESCHEDULED,
+            col(Replacement.confirmed_at).is_not(None),
+        ),
+    ),
+)
+IS_OWN_REVIEW = col(Review.appointment_id) == Appointment.id
+
+
+def _select_scalar(column: Any, condition: ColumnElement[bool]) -> ScalarSelect[Any]:
+    """Stands in for an outer join: planning time grows exponentially with the joined tables."""
+    return select(column).where(condition).scalar_subquery()
+
 
 APPOINTMENTS = (
     select_fields(
@@ -84,40 +110,17 @@ APPOINTMENTS = (
         price_min=func.coalesce(Offer.price_min, Service.price_min),
         price_max=func.coalesce(Offer.price_max, Service.price_max),
         currency=func.coalesce(Offer.currency, Service.currency),
-        replaced_id=Replaced.id,
-        replaced_starts_at=Replaced.starts_at,
-        replacement_id=Replacement.id,
-        replacement_starts_at=Replacement.starts_at,
-        review_rating=Review.rating,
-        review_text=Review.text,
+        replaced_id=_select_scalar(Replaced.id, IS_REPLACED),
+        replaced_starts_at=_select_scalar(Replaced.starts_at, IS_REPLACED),
+        replacement_id=_select_scalar(Replacement.id, IS_REPLACEMENT),
+        replacement_starts_at=_select_scalar(Replacement.starts_at, IS_REPLACEMENT),
+        review_rating=_select_scalar(Review.rating, IS_OWN_REVIEW),
+        review_text=_select_scalar(Review.text, IS_OWN_REVIEW),
     )
     .join(Centre, col(Centre.id) == Appointment.centre_id)
     .join(Service, col(Service.id) == Appointment.service_id)
     .join(User, col(User.id) == Appointment.patient_id)
     .outerjoin(Offer, col(Offer.id) == Appointment.offer_id)
-    .outerjoin(Review, col(Review.appointment_id) == Appointment.id)
-    .outerjoin(
-        Replaced,
-        and_(
-            col(Replaced.id) == Appointment.replaces_appointment_id,
-            is_upcoming(Appointment),
-            is_upcoming(Replaced),
-        ),
-    )
-    # At most one row matches: RESCHEDULE is not allowed while one does.
-    .outerjoin(
-        Replacement,
-        and_(
-            col(Replacement.replaces_appointment_id) == Appointment.id,
-            or_(
-                and_(is_upcoming(Appointment), is_upcoming(Replacement)),
-                and_(
-                    col(Appointment.closure_cause) == ClosureCause.RESCHEDULED,
-                    col(Replacement.confirmed_at).is_not(None),
-                ),
-            ),
-        ),
-    )
 )
 APPOINTMENT_BY_ID = APPOINTMENTS.where(
     IS_VISIBLE, col(Appointment.id) == bindparam("appointment_id")
