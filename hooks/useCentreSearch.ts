@@ -4,8 +4,6 @@ import { type CentreSearch, searchCentres } from '@/types/generated';
 
 import { useOrigin } from './useOrigin';
 
-const TRANSIENT_SEARCH_GC_TIME_MS = 60_000;
-
 type CentreSearchCriteria = Omit<CentreSearch, 'origin' | 'cursor'>;
 
 /** Without `sort`, orders by distance when the position is known, and otherwise by city. */
@@ -21,7 +19,6 @@ export function useCentreSearch(criteria: CentreSearchCriteria) {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: status !== undefined,
-    gcTime: isTransient ? TRANSIENT_SEARCH_GC_TIME_MS : Infinity,
     meta: { persist: !isTransient },
   });
 }

@@ -25,6 +25,8 @@ captureScreens('centres', {
     await capture('search-by-city');
     await page.getByRole('button', { name: t('location.promptAction') }).click();
     await page.getByText(t('search.sort.distance'), { exact: true }).waitFor();
+    await page.getByRole('button', { name: t('search.rating'), exact: true }).click();
+    await page.getByRole('button', { name: t('search.ratingAndUp', { rating: 4.5 }) }).click();
     for (const name of ['Moda Ağız ve Diş', 'Boğaz Dental', 'Ada Klinik']) {
       await page.getByRole('checkbox', { name: t('compare.toggleLabel', { name }) }).click();
     }

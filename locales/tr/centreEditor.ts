@@ -36,8 +36,8 @@ export const centreEditor: Translation<typeof english> = {
     emptyTitle: 'Henüz hizmet yok',
     emptyMessage: 'Hastaların randevu alabilmesi için en az bir hizmet eklemelisiniz.',
     archivedTitle: 'Arşiv',
-    restore: 'Geri al',
-    restoreLabel: 'Geri al: {{name}}',
+    restore: 'Yayına al',
+    restoreLabel: 'Yayına al: {{name}}',
     name: 'Hizmet adı',
     area: 'Tedavi alanı',
     duration: 'Süre',
@@ -55,7 +55,7 @@ export const centreEditor: Translation<typeof english> = {
     archive: 'Hizmeti arşivle',
     archiveTitle: '{{name}} arşivlensin mi?',
     archiveMessage:
-      'Hastalar bu hizmeti artık göremez ve randevu alamaz. Alınmış randevular korunur; hizmeti dilediğiniz zaman geri alabilirsiniz.',
+      'Hastalar bu hizmeti artık göremez ve randevu alamaz. Alınmış randevular korunur; hizmeti dilediğiniz zaman yeniden yayına alabilirsiniz.',
     archiveLastMessage:
       'Başka hizmetiniz olmadığı için yenisini ekleyene kadar merkeziniz yayından kalkar. Alınmış randevular korunur.',
     archiveConfirm: 'Arşivle',

@@ -31,6 +31,7 @@ export function ListingCard({ centre }: { centre: ManagedCentre }) {
           {centre.missingRequirements.map((requirement) => (
             <Button
               key={requirement}
+              variant="tonal"
               size="small"
               trailingIcon="arrow-forward"
               label={t(`overview.missing.${requirement}`)}

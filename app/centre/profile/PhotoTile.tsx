@@ -79,7 +79,7 @@ export function PhotoTile({ photo, label, isCover }: PhotoTileProps) {
 
 const useStyles = createStyleHook((palette) => ({
   tile: {
-    width: '48%',
+    width: '48.5%',
     aspectRatio: 4 / 3,
     flexDirection: 'row',
     alignItems: 'flex-start',

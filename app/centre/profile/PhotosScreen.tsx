@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ActionSheet, EmptyState, IconText, Row } from '@/components/ui';
 import { MAX_CENTRE_PHOTOS } from '@/constants/centres';
-import { spacing } from '@/constants/dimensions';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { type FileSource, useFilePicker } from '@/hooks/useFilePicker';
 import { useOwnCentre, useUploadCentrePhoto } from '@/hooks/useOwnCentre';
@@ -40,7 +38,7 @@ export function PhotosScreen() {
     >
       <IconText icon="globe-outline" text={t('photos.note', { count: MAX_CENTRE_PHOTOS })} />
       {photos.length > 0 ? (
-        <Row wrap justify="space-between" gap={0} style={styles.grid}>
+        <Row wrap justify="space-between" gap="sm">
           {photos.map((photo, index) => (
             <PhotoTile
               key={photo.id}
@@ -53,7 +51,7 @@ export function PhotosScreen() {
       ) : (
         <EmptyState
           icon="images-outline"
-          tone="rose"
+          tone="teal"
           title={t('photos.emptyTitle')}
           message={t('photos.emptyMessage')}
         />
@@ -78,7 +76,3 @@ export function PhotosScreen() {
     </EditorList>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
-});

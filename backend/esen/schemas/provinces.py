@@ -1,10 +1,10 @@
-import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator
 from pydantic_core import PydanticCustomError
 
 from esen.schemas.base import constrain_text
+from esen.text import fold_text
 
 PROVINCE_NAMES = """
 Adana Adıyaman Afyonkarahisar Ağrı Aksaray Amasya Ankara Antalya Ardahan Artvin Aydın Balıkesir
@@ -15,14 +15,6 @@ Kırklareli Kırşehir Kilis Kocaeli Konya Kütahya Malatya Manisa Mardin Mersin
 Niğde Ordu Osmaniye Rize Sakarya Samsun Siirt Sinop Sivas Şanlıurfa Şırnak Tekirdağ Tokat Trabzon
 Tunceli Uşak Van Yalova Yozgat Zonguldak
 """
-
-
-def fold_text(text: str) -> str:
-    """Removes case and diacritics, and maps Turkish İ, I and ı to i."""
-    decomposed = unicodedata.normalize("NFKD", text.replace("ı", "i")).casefold()
-    return "".join(letter for letter in decomposed if not unicodedata.combining(letter))
-
-
 PROVINCES_BY_FOLDED_NAME = {fold_text(name): name for name in PROVINCE_NAMES.split()}
 
 

@@ -16,13 +16,14 @@ from esen.models.centres import Centre
 from esen.models.users import User
 from esen.schemas.base import Page
 from esen.schemas.centres import CentreCard, CentreSearch, CentreSort, CentreSummary
-from esen.schemas.provinces import fold_text, normalize_city
+from esen.schemas.provinces import normalize_city
 from esen.schemas.users import City
 from esen.services.centre_cards import build_centre_cards
 from esen.services.centre_listing import IS_LISTED
 from esen.services.queries import ColumnSelect, PagedQuery, PageRequest, select_fields
 from esen.services.runtime import Runtime
 from esen.services.transaction import open_transaction
+from esen.text import fold_text
 
 MAX_QUERY_WORDS = 6
 OTHER_CITIES_CURSOR_PREFIX = "other."
