@@ -25,6 +25,7 @@ const textPairs: ColorPair[] = [
     [tone, 'surface'],
   ]),
   ['text', 'raised'],
+  ['secondary', 'raised'],
   ['onAccent', 'accent'],
   ['onAccent', 'error'],
   ['onInverse', 'inverse'],

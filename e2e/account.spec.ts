@@ -6,6 +6,7 @@ import { createCentre, createEmail, createPatient, createStaff } from './support
 import { navigateTo, openApp } from './support/app';
 import { API_URL } from './support/environment';
 import { DENTAL_COMPLAINT, sendDentalRequest } from './support/requests';
+import { openConnectedApp } from './support/socket';
 import { expect, test } from './support/test';
 
 async function signInByEmail(page: Page) {
@@ -49,13 +50,7 @@ test('staff join a centre with its invite code and reach the Inbox', async ({ pa
 
 test('a banner opens the request that it announces', async ({ page }) => {
   const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
-  const socket = page.waitForEvent('websocket', {
-    predicate: (candidate) => candidate.url().endsWith('/ws'),
-    timeout: 0,
-  });
-  const ready = socket.then((opened) => opened.waitForEvent('framereceived'));
-  await openApp(page, staff);
-  await ready;
+  await openConnectedApp(page, staff);
 
   await sendDentalRequest(patient, [staff]);
   await page.getByRole('alert').getByRole('button', { name: 'New request' }).click();

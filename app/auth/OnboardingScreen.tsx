@@ -6,6 +6,7 @@ import { AuthLayout } from '@/components/auth/AuthLayout';
 import { ConsentTerms } from '@/components/consent/ConsentTerms';
 import { Button, Card, Checkbox, Divider, ErrorNotice, Text } from '@/components/ui';
 import { consentVersion } from '@/constants/account';
+import { showToast } from '@/context/toast';
 import { useOnboardPatient } from '@/hooks/useAuth';
 import { usePatientDetailsForm } from '@/hooks/usePatientDetailsForm';
 
@@ -15,10 +16,13 @@ export function OnboardingScreen() {
   const onboardPatient = useOnboardPatient();
   const [hasConsent, setHasConsent] = useState(false);
 
-  const submitDetails = form.handleSubmit((details) =>
-    onboardPatient.mutate({
-      body: { ...details, consentVersion: hasConsent ? consentVersion : null },
-    }),
+  const submitDetails = form.handleSubmit(
+    (details) =>
+      onboardPatient.mutate({
+        body: { ...details, consentVersion: hasConsent ? consentVersion : null },
+      }),
+    // The form scrolls to an invalid text field by focusing it, but the city may be out of view.
+    ({ city }) => city?.message && showToast(city.message, { tone: 'error' }),
   );
 
   // The button is not a fixed footer, so that nobody reaches it without passing the consent text.

@@ -44,7 +44,7 @@ export function NotificationBanner({ push, onPress, onDismiss }: NotificationBan
           </Text>
         </Stack>
       </Touchable>
-      <IconButton icon="close" color="muted" label={t('dismiss')} onPress={onDismiss} />
+      <IconButton icon="close" color="secondary" label={t('dismiss')} onPress={onDismiss} />
     </FadeIn>
   );
 }
@@ -60,7 +60,7 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: radius.card,
-    backgroundColor: palette.surface,
+    backgroundColor: palette.raised,
     boxShadow: shadows.floating,
   },
   content: {

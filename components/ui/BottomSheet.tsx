@@ -10,6 +10,7 @@ import { radius, sizes, spacing } from '@/constants/dimensions';
 import { durations } from '@/constants/motion';
 import { registerOpenSheet } from '@/context/sheets';
 import { createStyleHook } from '@/context/theme';
+import { hideToast } from '@/context/toast';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -64,6 +65,8 @@ function SheetPanel({
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: durations.transition }));
+    // An earlier toast would cover the sheet's buttons.
+    hideToast();
     return registerOpenSheet();
   }, [progress]);
 

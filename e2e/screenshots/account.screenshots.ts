@@ -1,5 +1,7 @@
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { sendDentalRequest } from '../support/requests';
+import { openConnectedApp } from '../support/socket';
 import { captureScreens } from './captureScreens';
 
 captureScreens('account', {
@@ -66,6 +68,13 @@ captureScreens('notifications', {
       .getByRole('button', { name: /\d\d:\d\d$/ })
       .first()
       .waitFor();
+  },
+
+  async banner({ page, getT }) {
+    const [patient, staff] = await Promise.all([createPatient(), createStaff()]);
+    await openConnectedApp(page, staff);
+    await sendDentalRequest(patient, [staff]);
+    await page.getByRole('button', { name: getT('notifications')('dismiss') }).waitFor();
   },
 
   async empty({ page, getT }) {
