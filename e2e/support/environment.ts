@@ -30,7 +30,8 @@ export const baseConfig = {
   },
   webServer: [
     {
-      command: 'poetry -C backend run python -m dev --reset',
+      // Routine log lines would bury the test report.
+      command: `npm run -s dev:server -- --reset 2>&1 | grep --line-buffered -vE '^(INFO:|Email to|Push to)' >&2`,
       cwd: PROJECT_DIRECTORY,
       env: { PORT: API_PORT, DATABASE_URL },
       url: `${API_URL}/health`,
