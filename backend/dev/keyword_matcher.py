@@ -16,7 +16,10 @@ class KeywordMatcher:
         self.is_failing = False
         self.is_unresponsive = False
 
-    async def prepare(self) -> None:
+    def start(self) -> None:
+        return None
+
+    async def close(self) -> None:
         return None
 
     async def match(self, text: str) -> list[AreaMatch]:

@@ -91,9 +91,10 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(listen_for_broadcasts(runtime.settings.database_url, hub))
     try:
         await asyncio.wait_for(hub.is_listening.wait(), STARTUP_TIMEOUT_SECONDS)
-        runtime.run_in_background(runtime.gateways.matcher.prepare)
+        runtime.gateways.matcher.start()
         async with run_scheduler(runtime):
             yield
     finally:
         listener.cancel()
+        await runtime.gateways.matcher.close()
         await runtime.close()

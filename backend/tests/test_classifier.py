@@ -1,6 +1,8 @@
 """The real classifier through HTTP, on a second server that shares the database."""
 
+import asyncio
 import re
+import threading
 import unicodedata
 
 import pytest
@@ -8,8 +10,9 @@ from sqlalchemy import delete, text
 from sqlmodel import col
 
 from dev.application import create_dev_gateways
+from esen.gateways import matcher
 from esen.models.areas import TreatmentArea
-from tests.support.server import run_server
+from tests.support.server import TIMEOUT_SECONDS, run_server
 
 SPEECH_COMPLAINT = "My nephew stutters and has a lisp as well"
 
@@ -150,3 +153,21 @@ def test_removed_area_is_no_longer_matched(match, speech_area, db):
     db.delete(speech_area)
     db.commit()
     assert "speech" not in get_area_ids(match(SPEECH_COMPLAINT))
+
+
+def test_shutdown_during_training_leaves_no_pending_task(settings, session_server, monkeypatch):
+    has_started, may_finish = threading.Event(), threading.Event()
+
+    def block_training(area_rows):
+        has_started.set()
+        may_finish.wait(TIMEOUT_SECONDS)
+
+    async def get_training_tasks():
+        return [task for task in asyncio.all_tasks() if task.get_coro().__name__ == "_train"]
+
+    monkeypatch.setattr(matcher, "train_classifier", block_training)
+    with run_server(settings, create_dev_gateways(settings)) as server:
+        assert has_started.wait(TIMEOUT_SECONDS)
+        [training_task] = server.run(get_training_tasks())
+    may_finish.set()
+    assert training_task.cancelled()

@@ -1,6 +1,6 @@
 import asyncio
-from collections.abc import Iterable
-from typing import TYPE_CHECKING, Protocol
+from collections.abc import Coroutine, Iterable
+from typing import TYPE_CHECKING, Any, Protocol, TypeVar
 
 from sqlalchemy import literal_column, select
 from sqlmodel import col
@@ -11,6 +11,8 @@ from esen.models.areas import TreatmentArea
 
 if TYPE_CHECKING:
     from esen.gateways.classifier.model import AreaClassifier
+
+Result = TypeVar("Result")
 
 AREA_IDS = select(col(TreatmentArea.id)).order_by(col(TreatmentArea.id))
 # PostgreSQL changes `xmin` on every write to a row, so an edit in plain SQL is detected too.
@@ -24,8 +26,11 @@ AREA_TEXTS = AREA_IDS.add_columns(
 
 
 class Matcher(Protocol):
-    async def prepare(self) -> None:
-        """Starts slow set-up ahead of the first `match` call, without waiting for it."""
+    def start(self) -> None:
+        """Starts slow set-up in the background, with no timeout, ahead of the first `match`."""
+
+    async def close(self) -> None:
+        """Cancels background work and waits until it has stopped."""
 
     async def match(self, text: str) -> list[AreaMatch]:
         """Returns the areas that fit `text`, best first, or none for off-topic text."""
@@ -41,9 +46,15 @@ class ClassifierMatcher:
         self._database = database
         self._area_versions: list[Row] | None = None
         self._training: asyncio.Task[AreaClassifier] | None = None
+        self._tasks: set[asyncio.Task[Any]] = set()
 
-    async def prepare(self) -> None:
-        await self._ensure_training()
+    def start(self) -> None:
+        self._create_task(self._ensure_training())
+
+    async def close(self) -> None:
+        for task in self._tasks:
+            task.cancel()
+        await asyncio.gather(*self._tasks, return_exceptions=True)
 
     async def match(self, text: str) -> list[AreaMatch]:
         # Concurrent callers share one training run, which outlives a caller's timeout.
@@ -55,8 +66,14 @@ class ClassifierMatcher:
         area_versions = await self._database.fetch_all(AREA_VERSIONS)
         if self._training is None or area_versions != self._area_versions:
             self._area_versions = area_versions
-            self._training = asyncio.create_task(self._train())
+            self._training = self._create_task(self._train())
         return self._training
+
+    def _create_task(self, coroutine: Coroutine[Any, Any, Result]) -> asyncio.Task[Result]:
+        task = asyncio.create_task(coroutine)
+        self._tasks.add(task)
+        task.add_done_callback(self._tasks.discard)
+        return task
 
     async def _train(self) -> "AreaClassifier":
         try:
