@@ -2,13 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { createPatient, createStaff } from './support/accounts';
 import { openApp } from './support/app';
+import { pressButton } from './support/buttons';
 import { chooseFiles } from './support/device';
 import { createPhoto, DENTAL_COMPLAINT, waitForMatcher } from './support/requests';
 import { expect, test } from './support/test';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function sendRequest(page: Page, centreNames: string[]): Promise<void> {
   await pressButton(page, 'Describe your complaint');

@@ -4,6 +4,7 @@ import { getInboxRequest, getRequest, listAreas } from '@/types/generated';
 
 import { createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
+import { getButton } from './support/buttons';
 import { chooseFiles } from './support/device';
 import {
   createPhoto,
@@ -13,10 +14,6 @@ import {
   waitForMatcher,
 } from './support/requests';
 import { expect, test } from './support/test';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function enterComplaint(page: Page, complaint: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Your complaint' }).fill(complaint);

@@ -116,7 +116,12 @@ export function createInboxDetail(overrides: Partial<InboxDetail> = {}): InboxDe
 export function createCentreCard(overrides: Partial<CentreCard> = {}): CentreCard {
   const { id, name, city, district, ratingAvg, reviewCount } = createTargetCentre();
   return {
-    id, name, city, district, ratingAvg, reviewCount,
+    id,
+    name,
+    city,
+    district,
+    ratingAvg,
+    reviewCount,
     areaIds: ['dental'],
     distanceKm: null,
     coverPhotoUrl: null,

@@ -52,7 +52,7 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
         contentContainerStyle={styles.scrollContent}
       >
         <View role="table" aria-label={t('table.label')} style={[styles.table, { width }]}>
-          <TableRow {...rowProps}>
+          <TableRow {...rowProps} isTopAligned>
             {({ centre }) => (
               <>
                 <Avatar name={centre.name} size={36} />
@@ -62,7 +62,7 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
               </>
             )}
           </TableRow>
-          <TableRow {...rowProps} label={t('table.price')}>
+          <TableRow {...rowProps} label={t('table.price')} isTopAligned>
             {({ priceMin, priceMax, currency, isLowest }) => (
               <>
                 <Text variant="metadataStrong" align="center">
@@ -121,12 +121,13 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
 interface TableRowProps {
   label?: string;
   labelWidth: number;
+  isTopAligned?: boolean;
   offers: RankedOffer[];
   scrollX: SharedValue<number>;
   children: (offer: RankedOffer) => ReactNode;
 }
 
-function TableRow({ label, labelWidth, offers, scrollX, children }: TableRowProps) {
+function TableRow({ label, labelWidth, isTopAligned, offers, scrollX, children }: TableRowProps) {
   const styles = useStyles();
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   return (
@@ -140,7 +141,7 @@ function TableRow({ label, labelWidth, offers, scrollX, children }: TableRowProp
         </Text>
       </Animated.View>
       {offers.map((offer) => (
-        <View key={offer.id} role="cell" style={styles.cell}>
+        <View key={offer.id} role="cell" style={[styles.cell, isTopAligned && styles.topAligned]}>
           {children(offer)}
         </View>
       ))}
@@ -183,5 +184,6 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
+  topAligned: { justifyContent: 'flex-start', paddingVertical: spacing.md },
   acceptButton: { alignSelf: 'stretch', paddingHorizontal: 0 },
 }));

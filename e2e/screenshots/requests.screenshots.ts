@@ -4,6 +4,7 @@ import { listRequests, type RequestStatus } from '@/types/generated';
 
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { getButton } from '../support/buttons';
 import { chooseFiles, setDeviceState } from '../support/device';
 import { createPhoto, sendCentreOffer, sendDentalRequest } from '../support/requests';
 import { captureScreens } from './captureScreens';
@@ -16,10 +17,6 @@ const EMERGENCIES = {
   en: 'I have had chest pain since this morning and I fainted once.',
   tr: 'Sabahtan beri göğüs ağrım var, bir kez de bayıldım.',
 };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openSeededRequest(page: Page, status: RequestStatus): Promise<void> {
   const patient = await signInAs('patient@esen.test');
@@ -98,6 +95,17 @@ captureScreens('requests', {
     await page.getByText(getT('requests')('emptyTitle')).waitFor();
   },
 
+  async offline({ page, getT, capture }) {
+    await stallRequests(page, '/requests');
+    await openApp(page, await createPatient());
+    await navigateTo(page, 'PatientTabs', { screen: 'Requests' });
+    await page.getByRole('heading', { name: getT('requests')('title') }).waitFor();
+    await capture('loading');
+    await page.context().setOffline(true);
+    await navigateTo(page, 'NewRequest');
+    await page.getByText(getT('newRequest')('draft.offline')).waitFor();
+  },
+
   async error({ page, getT }) {
     await failRequests(page, '/requests');
     await openApp(page, await createPatient());
@@ -111,7 +119,7 @@ captureScreens('requests', {
     await page.getByText(t('lowest'), { exact: true }).waitFor();
     await capture('offers');
     await page.getByRole('tab', { name: t('views.table') }).click();
-    await page.getByText(t('table.footnote')).scrollIntoViewIfNeeded();
+    await page.getByRole('table').evaluate((table) => table.scrollIntoView());
     await capture('comparison');
     await page
       .getByRole('button', { name: t('accept') })
