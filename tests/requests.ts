@@ -1,7 +1,6 @@
 import type {
   Area,
   AttachmentSummary,
-  CentreCard,
   InboxDetail,
   OfferDetail,
   RequestDetail,
@@ -109,24 +108,6 @@ export function createInboxDetail(overrides: Partial<InboxDetail> = {}): InboxDe
     centreDate: '2027-01-11',
     maxValidUntil: '2027-01-25',
     allowedActions: ['send_offer', 'decline'],
-    ...overrides,
-  };
-}
-
-export function createCentreCard(overrides: Partial<CentreCard> = {}): CentreCard {
-  const { id, name, city, district, ratingAvg, reviewCount } = createTargetCentre();
-  return {
-    id,
-    name,
-    city,
-    district,
-    ratingAvg,
-    reviewCount,
-    areaIds: ['dental'],
-    distanceKm: null,
-    coverPhotoUrl: null,
-    startingPrice: null,
-    nextSlot: null,
     ...overrides,
   };
 }

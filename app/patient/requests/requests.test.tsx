@@ -3,14 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HomeScreen } from '@/app/patient/home/HomeScreen';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
 import { pressButton } from '@/tests/buttons';
+import { createCentreCard } from '@/tests/centres';
 import { renderScreen, renderWithProviders } from '@/tests/render';
-import {
-  createCentreCard,
-  createOffer,
-  createRequestDetail,
-  createTargetCentre,
-  dentalArea,
-} from '@/tests/requests';
+import { createOffer, createRequestDetail, createTargetCentre, dentalArea } from '@/tests/requests';
 import type { RequestDetail } from '@/types/generated';
 
 import { AddCentresScreen } from './AddCentresScreen';
