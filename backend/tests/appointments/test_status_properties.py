@@ -1,19 +1,10 @@
-"""Random action sequences, checked against a statement of the rules that the server never sees."""
+"""Random action sequences, checked against an independent statement of the status rules."""
 
 from datetime import timedelta
 from itertools import combinations
 
-from hypothesis import settings
+from hypothesis import Phase, given, settings
 from hypothesis import strategies as st
-from hypothesis.stateful import (
-    Bundle,
-    RuleBasedStateMachine,
-    initialize,
-    invariant,
-    multiple,
-    rule,
-    run_state_machine_as_test,
-)
 from sqlalchemy import delete, select
 
 from esen.clock import get_utc_now
@@ -38,38 +29,57 @@ PERMITTED_TRANSITIONS = {
     ("confirmed", "completed", True),
     ("confirmed", "no_show", True),
 }
+STAFF_ACTIONS = ("decline", "cancel", "complete", "no-show")
 ACTION_NAMES = {"no-show": "mark_no_show"}
-
-patient_indexes = st.integers(0, 2)
-# Four starts for a 60-minute service, so that most pairs overlap.
-local_starts = st.sampled_from(
-    [f"{MONDAY} {time}" for time in ("12:00", "12:30", "13:00", "13:30")]
-)
+# The service lasts 60 minutes, so neighbouring starts overlap.
+LOCAL_STARTS = [f"{MONDAY} {time}" for time in ("12:00", "12:30", "13:00", "13:30", "14:00")]
+STEPS_PER_PHASE = 12
 
 
 def have_overlap(first, second):
     return first.starts_at < second.ends_at and second.starts_at < first.ends_at
 
 
-class AppointmentMachine(RuleBasedStateMachine):
-    appointments = Bundle("appointments")
+class Simulation:
+    """Each step is one random action by a patient, the centre or the job, and then the checks."""
 
-    def __init__(self, server, db, clock, staff, patients):
-        super().__init__()
-        self.server, self.db, self.clock = server, db, clock
-        self.staff, self.patients = staff, patients
+    def __init__(self, server, db, staff, patients, random):
+        self.server, self.db, self.staff, self.patients = server, db, staff, patients
+        self.random = random
+        self.bookings = []
         self.statuses = {}
-        db.exec(delete(Appointment))
-        clock.move_to(parse_istanbul_time(f"{MONDAY} 09:01"))
+        self.transitions = set()
 
-    def fetch_rows(self, *statuses):
+    def run_step(self, action):
+        action()
         rows = self.db.exec(select(Appointment.__table__)).all()
-        return [row for row in rows if not statuses or row.status in statuses]
+        self.check_transitions(rows)
+        self.check_overlaps(rows)
 
-    def try_booking(self, patient, local_start, **fields):
+    def book(self, patient=None, **fields):
+        patient = patient or self.random.choice(self.patients)
+        local_start = self.random.choice(LOCAL_STARTS)
         response = book_appointment(patient, self.staff.service, local_start, **fields)
         assert response.status_code in (201, 409, 422)
-        return [(patient, response.json())] if response.is_success else []
+        if response.is_success:
+            self.bookings.append((patient, response.json()))
+
+    def reschedule(self):
+        patient, appointment = self.random.choice(self.bookings)
+        self.book(patient, replacesAppointmentId=appointment["id"])
+
+    def confirm(self):
+        self.try_action(self.staff, self.random.choice(self.bookings)[1], "confirm")
+
+    def close_as_staff(self):
+        _, appointment = self.random.choice(self.bookings)
+        self.try_action(self.staff, appointment, self.random.choice(STAFF_ACTIONS))
+
+    def cancel_as_patient(self):
+        self.try_action(*self.random.choice(self.bookings), "cancel")
+
+    def run_job(self):
+        self.server.run_in_transaction(decline_unanswered_appointments)
 
     def try_action(self, client, appointment, action):
         allowed_actions = get_appointment(client, appointment)["allowedActions"]
@@ -77,69 +87,55 @@ class AppointmentMachine(RuleBasedStateMachine):
         is_allowed = ACTION_NAMES.get(action, action) in allowed_actions
         assert response.status_code == (200 if is_allowed else 409)
 
-    @initialize(target=appointments, starts=st.lists(local_starts, min_size=3, max_size=3))
-    def book_for_every_patient(self, starts):
-        pairs = zip(self.patients, starts, strict=True)
-        return multiple(*(item for pair in pairs for item in self.try_booking(*pair)))
+    def run_random_steps(self):
+        weights = {
+            self.book: 2,
+            self.reschedule: 2,
+            self.confirm: 4,
+            self.close_as_staff: 5,
+            self.cancel_as_patient: 2,
+            self.run_job: 1,
+        }
+        for action in self.random.choices(list(weights), list(weights.values()), k=STEPS_PER_PHASE):
+            self.run_step(action)
 
-    @rule(target=appointments, patient_index=patient_indexes, local_start=local_starts)
-    def book(self, patient_index, local_start):
-        return multiple(*self.try_booking(self.patients[patient_index], local_start))
-
-    @rule(target=appointments, booking=appointments, local_start=local_starts)
-    def reschedule(self, booking, local_start):
-        patient, replaced = booking
-        created = self.try_booking(patient, local_start, replacesAppointmentId=replaced["id"])
-        return multiple(*created)
-
-    @rule(booking=appointments)
-    def confirm(self, booking):
-        self.try_action(self.staff, booking[1], "confirm")
-
-    @rule(
-        booking=appointments, action=st.sampled_from(["decline", "cancel", "complete", "no-show"])
-    )
-    def close_as_staff(self, booking, action):
-        self.try_action(self.staff, booking[1], action)
-
-    @rule(booking=appointments)
-    def cancel_as_patient(self, booking):
-        self.try_action(*booking, "cancel")
-
-    @rule(minutes=st.sampled_from([30, 90, 180]))
-    def advance_clock(self, minutes):
-        self.clock.shift(timedelta(minutes=minutes))
-
-    @rule()
-    def run_job(self):
-        self.server.run_in_transaction(decline_unanswered_appointments)
-
-    @invariant()
-    def check_transitions(self):
-        for row in self.fetch_rows():
+    def check_transitions(self, rows):
+        for row in rows:
             old_status = self.statuses.get(row.id)
             if row.status != old_status:
-                has_started = row.starts_at <= get_utc_now()
-                assert (old_status, row.status, has_started) in PERMITTED_TRANSITIONS
+                self.transitions.add((old_status, row.status, row.starts_at <= get_utc_now()))
             self.statuses[row.id] = row.status
+        assert self.transitions <= PERMITTED_TRANSITIONS
 
-    @invariant()
-    def check_confirmed_appointments_are_disjoint(self):
-        pairs = combinations(self.fetch_rows("confirmed"), 2)
-        assert not any(have_overlap(*pair) for pair in pairs)
-
-    @invariant()
-    def check_patient_overlaps_only_while_rescheduling(self):
-        for first, second in combinations(self.fetch_rows("requested", "confirmed"), 2):
-            if first.patient_id == second.patient_id and have_overlap(first, second):
+    def check_overlaps(self, rows):
+        active_rows = [row for row in rows if row.status in ("requested", "confirmed")]
+        for first, second in combinations(active_rows, 2):
+            if have_overlap(first, second):
+                assert "requested" in (first.status, second.status)
                 replaced_ids = {first.replaces_appointment_id, second.replaces_appointment_id}
-                assert replaced_ids & {first.id, second.id}
+                is_rescheduling = bool(replaced_ids & {first.id, second.id})
+                assert first.patient_id != second.patient_id or is_rescheduling
 
 
 def test_no_action_sequence_breaks_the_status_or_overlap_rules(server, db, clock, factory, staff):
     patients = [factory.create_patient() for _ in range(3)]
+    observed_transitions = set()
 
-    run_state_machine_as_test(
-        lambda: AppointmentMachine(server, db, clock, staff, patients),
-        settings=settings(max_examples=30, stateful_step_count=25),
-    )
+    @settings(max_examples=20, phases=[Phase.generate])
+    @given(st.randoms(use_true_random=True))
+    def run_simulation(random):
+        db.exec(delete(Appointment))
+        clock.move_to(parse_istanbul_time(f"{MONDAY} 09:01"))
+        simulation = Simulation(server, db, staff, patients, random)
+        for _ in patients:
+            simulation.run_step(simulation.book)
+        simulation.run_random_steps()
+        # Some appointments have started by now, and others have not.
+        clock.shift(timedelta(hours=random.choice((3, 4, 5))))
+        simulation.run_random_steps()
+        observed_transitions.update(simulation.transitions)
+
+    run_simulation()
+
+    # Sequences that never reached a transition would prove nothing about it.
+    assert observed_transitions == PERMITTED_TRANSITIONS
