@@ -17,8 +17,10 @@ export function useCentreFormat() {
 
   /** The origin is accurate to about 1 km, so a smaller distance has no figure. */
   function formatDistance(distanceKm: number): string {
-    if (distanceKm < 1) return t('distanceNearby');
-    return t('distance', { distance: distanceKm < 10 ? distanceKm : Math.round(distanceKm) });
+    // Search results arrive with one decimal; rounding alike keeps every screen in agreement.
+    const distance = Math.round(distanceKm * 10) / 10;
+    if (distance < 1) return t('distanceNearby');
+    return t('distance', { distance: distance < 10 ? distance : Math.round(distance) });
   }
 
   function formatMinutes(minuteCount: number): string {

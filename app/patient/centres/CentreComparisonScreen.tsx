@@ -46,6 +46,6 @@ export function CentreComparisonScreen({ navigation, route }: ScreenProps<'Centr
 
 const styles = StyleSheet.create({
   // Aligns with the cells inside the cards.
-  headings: { paddingHorizontal: spacing.lg },
+  headings: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   heading: { flex: 1, alignItems: 'flex-start', gap: 6 },
 });

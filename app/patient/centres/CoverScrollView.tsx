@@ -20,7 +20,7 @@ import type { CentreProfile } from '@/types/generated';
 
 const COVER_HEIGHT = 200;
 /** The scroll offsets between which the title bar fades in. */
-const BAR_FADE_RANGE = [COVER_HEIGHT - 130, COVER_HEIGHT - 80];
+const BAR_FADE_RANGE = [COVER_HEIGHT - 90, COVER_HEIGHT - 70];
 
 interface CoverScrollViewProps extends PropsWithChildren {
   centre: CentreProfile;
