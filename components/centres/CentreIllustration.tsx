@@ -32,52 +32,55 @@ export function CentreIllustration({ name }: { name: string }) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${skyId})`} />
       </Svg>
-      <View style={styles.scene}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
-          <G fill={palette.border}>
-            <Rect x={facadeLeft - 66} y={100} width={80} height={110} rx={3} />
-            <Rect x={facadeLeft + facadeWidth - 14} y={114} width={72} height={96} rx={3} />
-          </G>
-          <Rect
-            x={facadeLeft}
-            y={FACADE_TOP}
-            width={facadeWidth}
-            height={SCENE_HEIGHT}
-            rx={7}
-            fill={palette.raised}
-          />
-          <G fill={palette[tone]}>
-            <Rect x={SCENE_WIDTH / 2 - 25} y={FACADE_TOP + 10} width={50} height={16} rx={5} />
-          </G>
-          <G fill={palette.raised}>
-            <Rect x={SCENE_WIDTH / 2 - 5} y={FACADE_TOP + 16.5} width={10} height={3} rx={1} />
-            <Rect x={SCENE_WIDTH / 2 - 1.5} y={FACADE_TOP + 13} width={3} height={10} rx={1} />
-          </G>
-          <G fill={palette.water} fillOpacity={0.42}>
-            {FLOORS.flatMap((floor) =>
-              columns.map((column) => (
-                <Rect
-                  key={`${floor}-${column}`}
-                  x={facadeLeft + FACADE_MARGIN + column * WINDOW.columnStep}
-                  y={FACADE_TOP + 37 + floor * WINDOW.rowStep}
-                  width={WINDOW.width}
-                  height={WINDOW.height}
-                  rx={4}
-                />
-              )),
-            )}
-          </G>
-          <G fill={palette.foliage}>
-            <Circle cx={48} cy={176} r={30} />
-            <Circle cx={352} cy={182} r={26} />
-          </G>
-        </Svg>
-      </View>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}
+        preserveAspectRatio="xMidYMax meet"
+        style={StyleSheet.absoluteFill}
+      >
+        <G fill={palette.border}>
+          <Rect x={facadeLeft - 66} y={100} width={80} height={110} rx={3} />
+          <Rect x={facadeLeft + facadeWidth - 14} y={114} width={72} height={96} rx={3} />
+        </G>
+        <Rect
+          x={facadeLeft}
+          y={FACADE_TOP}
+          width={facadeWidth}
+          height={SCENE_HEIGHT}
+          rx={7}
+          fill={palette.raised}
+        />
+        <G fill={palette[tone]}>
+          <Rect x={SCENE_WIDTH / 2 - 25} y={FACADE_TOP + 10} width={50} height={16} rx={5} />
+        </G>
+        <G fill={palette.raised}>
+          <Rect x={SCENE_WIDTH / 2 - 5} y={FACADE_TOP + 16.5} width={10} height={3} rx={1} />
+          <Rect x={SCENE_WIDTH / 2 - 1.5} y={FACADE_TOP + 13} width={3} height={10} rx={1} />
+        </G>
+        <G fill={palette.water} fillOpacity={0.42}>
+          {FLOORS.flatMap((floor) =>
+            columns.map((column) => (
+              <Rect
+                key={`${floor}-${column}`}
+                x={facadeLeft + FACADE_MARGIN + column * WINDOW.columnStep}
+                y={FACADE_TOP + 37 + floor * WINDOW.rowStep}
+                width={WINDOW.width}
+                height={WINDOW.height}
+                rx={4}
+              />
+            )),
+          )}
+        </G>
+        <G fill={palette.foliage}>
+          <Circle cx={48} cy={176} r={30} />
+          <Circle cx={352} cy={182} r={26} />
+        </G>
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  scene: { width: '100%', aspectRatio: SCENE_WIDTH / SCENE_HEIGHT },
+  frame: { flex: 1, overflow: 'hidden' },
 });

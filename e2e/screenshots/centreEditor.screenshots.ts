@@ -5,7 +5,7 @@ import { formatIsoDate } from '@/utils/dates';
 import { formatWeekday } from '@/utils/openingHours';
 
 import { createStaff, signInAs } from '../support/accounts';
-import { navigateTo, openApp } from '../support/app';
+import { failRequests, navigateTo, openApp } from '../support/app';
 import { createPhoto } from '../support/centres';
 import { chooseFiles, pickDateOrTime, setDeviceState } from '../support/device';
 import { captureScreens } from './captureScreens';
@@ -65,6 +65,23 @@ captureScreens('centre-editor', {
     await page.getByLabel(t('services.priceMax')).fill('8.000');
     await page.getByRole('button', { name: getT('common')('save') }).click();
     await page.getByText(t('services.priceOrder')).waitFor();
+  },
+
+  async 'hours-offline'({ page, getT, capture }) {
+    const t = getT('common');
+    await openApp(page, await createStaff());
+    await failRequests(page, '/me/centre');
+    await navigateTo(page, 'CentreTabs', { screen: 'CentreAccount' });
+    await page.getByText(t('loadFailed')).waitFor();
+    await capture('overview-error');
+    await page.unrouteAll();
+    await page.getByRole('button', { name: t('retry') }).click();
+    await page.getByText(getT('centreEditor')('overview.listed')).waitFor();
+    await capture('overview-unrated');
+    await navigateTo(page, 'CentreHours');
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: t('save') }).click();
+    await page.getByText(getT('errors')('offline')).waitFor();
   },
 
   async hours({ page, getT, language }) {

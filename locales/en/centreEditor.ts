@@ -10,7 +10,7 @@ export const centreEditor = {
     notListed: 'Not listed yet',
     preview: 'See it as a patient',
     missingTitle: 'Patients can’t find you yet',
-    missingMessage: 'Your centre is listed as soon as you finish this:',
+    missingMessage: 'Finish this to be listed:',
     missing: { hours: 'Set your opening hours', service: 'Add a service' },
     offering: 'What you offer',
     visiting: 'When and where',
