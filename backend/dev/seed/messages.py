@@ -35,6 +35,7 @@ async def seed_messages(transaction: Transaction) -> None:
 async def _seed_thread(
     transaction: Transaction, patient: User, staff: User, record: dict[str, Any]
 ) -> None:
+    assert staff.centre_id is not None
     thread = Thread(patient_id=patient.id, centre_id=staff.centre_id)
     await transaction.insert(thread)
     read_count = len(record["messages"]) - record["unread_count"]

@@ -7,6 +7,7 @@ from datetime import UTC, datetime, timedelta
 from itertools import accumulate
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Text, Uuid, and_, any_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -149,10 +150,16 @@ async def _find_earliest_slots(
         database, [service["id"] for service in services], extend_by_max_duration(window)
     )
     earliest_slots: dict[UUID, datetime] = {}
-    for service in services:
+    # No longer service can start before a shorter one that has no appointments.
+    settled_centre_ids = set()
+    for service in sorted(services, key=lambda service: service["duration_min"]):
+        if service["centre_id"] in settled_centre_ids:
+            continue
+        if not busy_periods[service["id"]]:
+            settled_centre_ids.add(service["centre_id"])
         starts_at = next(iterate_free_slots(service, window, busy_periods[service["id"]]), None)
         earliest = earliest_slots.get(service["centre_id"])
         if starts_at is not None and (earliest is None or starts_at < earliest):
-            time_zone = OpeningHours.from_row(service).time_zone
+            time_zone = ZoneInfo(service["time_zone"])
             earliest_slots[service["centre_id"]] = starts_at.astimezone(time_zone)
     return earliest_slots

@@ -17,10 +17,10 @@ from esen.services import availability
 from esen.services.appointment_views import get_appointment
 from esen.services.centre_listing import IS_LISTED
 from esen.services.opening_hours import ONE_DAY, OpeningHours, Period
-from esen.services.queries import select_fields
+from esen.services.queries import ColumnSelect, select_fields
 from esen.services.sessions import Caller
 
-LISTED_CENTRE = select(
+LISTED_CENTRE: ColumnSelect = select(
     col(Centre.name).label("centre_name"),
     col(Centre.city).label("centre_city"),
     col(Centre.address).label("centre_address"),

@@ -7,7 +7,16 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import BigInteger, Float, Integer, Text, bindparam, func, null, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Float,
+    Text,
+    bindparam,
+    func,
+    null,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 
@@ -59,12 +68,11 @@ class NearestFirstQuery(PagedQuery):
         super().__init__(
             statement, CHORD_KM, Centre.id, descending=False, cursor_type=tuple[float, UUID]
         )
-        self._first_page = self._order_ties_by_id(self._first_page)
-        self._next_page = self._order_ties_by_id(self._next_page)
 
-    def _order_ties_by_id(self, page: ColumnSelect) -> ColumnSelect:
-        row_limit = bindparam("row_limit", type_=Integer)
-        nearest = page.order_by(None).order_by(CHORD_KM).fetch(row_limit, with_ties=True).subquery()
+    def _sort_and_limit(
+        self, statement: ColumnSelect, row_limit: ColumnElement[int]
+    ) -> ColumnSelect:
+        nearest = statement.order_by(CHORD_KM).fetch(row_limit, with_ties=True).subquery()
         sort_keys = (nearest.c[name] for name in self._key_names)
         return select(*nearest.c).order_by(*sort_keys).limit(row_limit)
 
@@ -81,9 +89,12 @@ async def search_centres(runtime: Runtime, user_id: UUID, search: CentreSearch) 
     # Words consist of letters and digits, so they contain no LIKE wildcard.
     words = re.findall(r"[^\W_]+", fold_text(search.query))[:MAX_QUERY_WORDS]
     word_patterns = [f"%{word}%" for word in words]
-    async with open_transaction(runtime) as transaction:
-        await transaction.fetch_all(PLAN_FOR_EACH_VALUE)
-        page = await _fetch_page(transaction, user_id, search, word_patterns)
+    if word_patterns:
+        async with open_transaction(runtime) as transaction:
+            await transaction.fetch_all(PLAN_FOR_EACH_VALUE)
+            page = await _fetch_page(transaction, user_id, search, word_patterns)
+    else:
+        page = await _fetch_page(runtime.database, user_id, search, word_patterns)
     cards = await build_centre_cards(runtime.database, page["items"], search.area_id, word_patterns)
     return Page[CentreCard](items=cards, next_cursor=page["next_cursor"])
 

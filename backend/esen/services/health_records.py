@@ -137,7 +137,8 @@ async def replace_records(
     first_change_number = await get_next_change_number(transaction, user_id)
     connection = await transaction.session.connection()
     record_keys = {"user_id": user_id, "record_ids": [record.id for record in records]}
-    for table in (HealthRecordVersion, *TABLES_BY_KIND.values()):
+    tables: list[type[HealthRecordKey]] = [HealthRecordVersion, *TABLES_BY_KIND.values()]
+    for table in tables:
         statement = delete(table).where(col(table.user_id) == USER_ID, col(table.id) == RECORD_IDS)
         await connection.execute(statement, record_keys)
 

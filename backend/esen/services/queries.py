@@ -5,11 +5,21 @@ A statement that is built once is compiled and prepared once, and its rows skip 
 
 import base64
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import DateTime, Integer, Select, bindparam, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Integer,
+    Select,
+    bindparam,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlmodel import SQLModel
 
 from esen.errors import InvalidInputError
@@ -18,6 +28,8 @@ from esen.schemas.base import Schema
 
 # The application's clock, passed as the `now` parameter.
 NOW = bindparam("now", type_=DateTime(timezone=True))
+
+STATEMENT_CACHE_SIZE = 8
 
 ColumnSelect = Select[*tuple[Any, ...]]
 
@@ -50,27 +62,32 @@ class PagedQuery:
         self._key_names = [f"sort_key_{index}" for index in range(len(sort_keys))]
         self._cursor_adapter = TypeAdapter(cursor_type)
         named_keys = list(zip(self._key_names, sort_keys, strict=True))
-        self._first_page = (
-            statement.add_columns(*(key.label(name) for name, key in named_keys))
-            .order_by(*(key.desc() if descending else key.asc() for key in sort_keys))
-            .limit(bindparam("row_limit", type_=Integer))
-        )
+        self._sort_order = [key.desc() if descending else key.asc() for key in sort_keys]
+        self._statement = statement.add_columns(*(key.label(name) for name, key in named_keys))
         position = tuple_(*sort_keys)
         cursor = tuple_(*(bindparam(name, type_=key.type) for name, key in named_keys))
-        self._next_page = self._first_page.where(
-            position < cursor if descending else position > cursor
-        )
+        self._is_after_cursor = position < cursor if descending else position > cursor
+        self._get_statement = lru_cache(STATEMENT_CACHE_SIZE)(self._build_statement)
 
     async def fetch_page(self, database: Queryable, page: PageRequest, **parameters: Any) -> Row:
         """Returns `items` and `next_cursor`, ready for `Page[...].model_validate`."""
-        statement = self._first_page
+        statement = self._get_statement(page.limit + 1, page.cursor is not None)
         if page.cursor is not None:
-            statement = self._next_page
             parameters |= self._decode_cursor(page.cursor)
-        rows = await database.fetch_all(statement, row_limit=page.limit + 1, **parameters)
+        rows = await database.fetch_all(statement, **parameters)
         items = rows[: page.limit]
         next_cursor = self._encode_cursor(items[-1]) if len(rows) > page.limit else None
         return {"items": items, "next_cursor": next_cursor}
+
+    def _build_statement(self, row_limit: int, has_cursor: bool) -> ColumnSelect:
+        statement = self._statement.where(self._is_after_cursor) if has_cursor else self._statement
+        # With a bound LIMIT, PostgreSQL overestimates the generic plan and plans every execution.
+        return self._sort_and_limit(statement, literal_column(f"{row_limit:d}", Integer))
+
+    def _sort_and_limit(
+        self, statement: ColumnSelect, row_limit: ColumnElement[int]
+    ) -> ColumnSelect:
+        return statement.order_by(*self._sort_order).limit(row_limit)
 
     def _encode_cursor(self, row: Row) -> str:
         keys = tuple(row[name] for name in self._key_names)

@@ -1,6 +1,5 @@
 """Index notifications by target"""
 
-import sqlalchemy as sa
 from alembic import op
 
 revision = "0009"

@@ -7,7 +7,7 @@ import unicodedata
 from dataclasses import dataclass
 
 from esen.errors import InvalidInputError
-from esen.schemas.provinces import fold_text
+from esen.text import fold_text
 
 DELIMITERS = ";,\t"
 
