@@ -21,6 +21,9 @@ from esen.services.schema_upgrade import migrate_database
 from tests.support.factory import Factory
 from tests.support.server import run_server
 
+# Collected only when named on the command line: `npm run test:faults`.
+collect_ignore = ["faults"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
@@ -45,7 +48,8 @@ def session_server(settings):
 
 @pytest.fixture(scope="session")
 def engine(settings):
-    engine = create_engine(make_url(settings.database_url).set(drivername="postgresql+psycopg"))
+    url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
+    engine = create_engine(url, pool_pre_ping=True)
     register_key_ring(engine.dialect, KeyRing(settings.encryption_keys.get_secret_value()))
     yield engine
     engine.dispose()
@@ -74,8 +78,8 @@ def db(server, engine):
 
 
 @pytest.fixture
-def factory(server, db):
-    return Factory(server, db)
+def factory(server, db, settings):
+    return Factory(db, settings, server.create_client)
 
 
 @pytest.fixture

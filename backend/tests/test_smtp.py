@@ -1,36 +1,22 @@
-import email
-import email.policy
 import re
-import socket
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from esen.gateways.container import create_gateways
+from tests.support.processes import find_free_port
 from tests.support.server import run_server
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
-        return "250 OK"
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture
 def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture
 def received_messages(smtp_port):
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=smtp_port)
-    controller.start()
-    yield controller.handler.messages
-    controller.stop()
+    with run_smtp_server(smtp_port) as messages:
+        yield messages
 
 
 @pytest.fixture

@@ -6,9 +6,10 @@ from esen.security.tokens import encode_session_token
 class Factory:
     """Stores rows and returns signed-in HTTP clients, each with a `user` attribute."""
 
-    def __init__(self, server, db):
-        self._server = server
+    def __init__(self, db, settings, create_client):
         self._db = db
+        self._secret_key = settings.secret_key.get_secret_value()
+        self._create_client = create_client
 
     def save(self, row):
         self._db.add(row)
@@ -17,8 +18,7 @@ class Factory:
 
     def sign_in(self, user):
         user_session = self.save(UserSession(user_id=user.id))
-        token = encode_session_token(user_session.id, self._server.runtime.secret_key)
-        client = self._server.create_client(token)
+        client = self._create_client(encode_session_token(user_session.id, self._secret_key))
         client.user = user
         return client
 
