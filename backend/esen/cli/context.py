@@ -12,7 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from tabulate import tabulate
 
 from esen.config import Settings
-from esen.errors import EsenError
+from esen.errors import EsenError, ServiceUnavailableError
 from esen.gateways.container import create_gateways
 from esen.gateways.database import Row
 from esen.services.runtime import Runtime
@@ -42,6 +42,8 @@ def report_errors() -> Iterator[None]:
     """Prints an expected failure without a traceback, and exits with status 1."""
     try:
         yield
+    except ServiceUnavailableError as error:
+        exit_with_error(f"{error.__cause__} (check DATABASE_URL and FILE_STORAGE_URL)")
     except EsenError as error:
         exit_with_error(*error.message.splitlines())
     except ValidationError as error:

@@ -1,14 +1,19 @@
 from typing import Any, Protocol
 
 import asyncpg
-from sqlalchemy import Executable, Result
+from sqlalchemy import Executable, Result, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from esen.gateways.database_errors import translate_transient_errors
 from esen.models.encrypted import register_key_ring
 from esen.security.encryption import KeyRing
 
 Row = dict[str, Any]
+
+# Equal to the app's request timeout: nobody would receive a later answer.
+POOL_TIMEOUT_SECONDS = 10
 
 
 class Queryable(Protocol):
@@ -41,12 +46,13 @@ class Database(Queryable):
         )
 
     async def fetch_all(self, statement: Executable, /, **parameters: Any) -> list[Row]:
-        connection = await self._autocommit_engine.connect()
-        try:
-            return read_rows(await connection.execute(statement, parameters))
-        finally:
-            # `async with` would spawn a task per statement to shield this call.
-            await connection.close()
+        with translate_transient_errors():
+            connection = await self._autocommit_engine.connect()
+            try:
+                return read_rows(await connection.execute(statement, parameters))
+            finally:
+                # `async with` would spawn a task per statement to shield this call.
+                await connection.close()
 
     def create_session(self) -> AsyncSession:
         return AsyncSession(self._transaction_engine, expire_on_commit=False)
@@ -69,7 +75,15 @@ def _create_engine(database_url: str, key_ring: KeyRing, **options: Any) -> Asyn
         # An SQL error would otherwise log the plaintext of encrypted columns.
         hide_parameters=True,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         **options,
     )
     register_key_ring(engine.dialect, key_ring)
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine
+
+
+def _reject_closed_connection(connection: Any, _record: object, _proxy: object) -> None:
+    """Makes the pool reconnect after a PostgreSQL restart, without the round trip of a ping."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError

@@ -22,9 +22,10 @@ class LeaderLock:
         """Also returns True while this process still holds the lock."""
         async with self._connection_lock:
             try:
-                self._connection = self._connection or await asyncpg.connect(
-                    self._database_url, command_timeout=QUERY_TIMEOUT_SECONDS
-                )
+                if self._connection is None or self._connection.is_closed():
+                    self._connection = await asyncpg.connect(
+                        self._database_url, command_timeout=QUERY_TIMEOUT_SECONDS
+                    )
                 query = "SELECT pg_try_advisory_lock($1)"
                 return bool(await self._connection.fetchval(query, LEADER_LOCK_ID))
             except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:

@@ -1,6 +1,6 @@
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from datetime import UTC, timedelta
+from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -16,6 +16,9 @@ from esen.services.runtime import Runtime
 from esen.services.transaction import Transaction, open_transaction
 
 Job = Callable[[Transaction], Awaitable[None]]
+
+# Intervals count from this instant, not from start-up, so a restart does not postpone a job.
+SCHEDULE_ORIGIN = datetime(2000, 1, 1, tzinfo=UTC)
 
 # Each job is idempotent and runs in one transaction, in the leader process only.
 JOB_INTERVALS: dict[Job, timedelta] = {
@@ -46,7 +49,9 @@ async def run_scheduler(runtime: Runtime) -> AsyncIterator[None]:
             args=[job],
             name=job.__name__,
             seconds=interval.total_seconds(),
+            start_date=SCHEDULE_ORIGIN,
         )
+    await leader_lock.try_acquire()
     scheduler.start()
     try:
         yield

@@ -1,8 +1,10 @@
+import logging
 from collections.abc import Mapping
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
+from structlog.contextvars import get_contextvars
 
 from esen.errors import ErrorCode, EsenError
 from esen.schemas.base import ErrorResponse
@@ -12,6 +14,8 @@ HTTP_ERROR_CODES = {
     404: ErrorCode.NOT_FOUND,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+
+logger = logging.getLogger(__name__)
 
 
 def create_error_response(
@@ -23,6 +27,8 @@ def create_error_response(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(EsenError)
     async def handle_esen_error(_request: Request, error: EsenError) -> Response:
+        if error.status_code >= 500:
+            logger.error(error.message)
         return create_error_response(error.status_code, ErrorResponse.model_validate(error))
 
     @app.exception_handler(RequestValidationError)
@@ -45,4 +51,5 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
         body = ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message="Unhandled server error")
-        return create_error_response(500, body)
+        # Starlette sends this response from outside the middleware that adds the header.
+        return create_error_response(500, body, {"X-Request-Id": get_contextvars()["request_id"]})

@@ -4,7 +4,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from esen.errors import UnauthorizedError
+from esen.errors import ServiceUnavailableError, UnauthorizedError
 from esen.realtime.hub import MAX_QUEUED_FRAMES, FrameQueue, SocketHub
 from esen.routes.dependencies import RuntimeDep
 from esen.routes.socket_frames import answer_frame
@@ -27,6 +27,8 @@ async def serve_socket(socket: WebSocket, runtime: RuntimeDep) -> None:
             caller = await authenticate_token(runtime, token)
         except UnauthorizedError:
             await socket.close(CLOSE_UNAUTHORIZED)
+        except ServiceUnavailableError:
+            await socket.close(status.WS_1013_TRY_AGAIN_LATER)
         except (TimeoutError, ValidationError):
             await socket.close(status.WS_1008_POLICY_VIOLATION)
         else:

@@ -46,13 +46,14 @@ async def delete_account(transaction: Transaction, user_id: UUID) -> None:
 
 
 async def _delete_patient_content(transaction: Transaction, patient_id: UUID) -> None:
-    # Before the withdrawal, whose cancellation notices must reach the centres.
-    await _delete_references(transaction, patient_id)
-    await withdraw_consent(transaction, patient_id)
-    # The lock stops a centre from adding a file to a thread whose files are being deleted.
+    # The lock stops a centre from adding a file to a thread whose files are being deleted. It comes
+    # first because a new message also locks its thread before it deletes notifications.
     await transaction.fetch_all(
         select(col(Thread.id)).where(col(Thread.patient_id) == patient_id).with_for_update()
     )
+    # Before the withdrawal, whose cancellation notices must reach the centres.
+    await _delete_references(transaction, patient_id)
+    await withdraw_consent(transaction, patient_id)
     await delete_attachments(transaction, build_attachment_filter(patient_id))
     reviews = await transaction.fetch_all(
         delete(Review).where(col(Review.patient_id) == patient_id).returning(col(Review.centre_id))

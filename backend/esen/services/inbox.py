@@ -27,7 +27,12 @@ from esen.schemas.events import RequestStatusEvent
 from esen.schemas.inbox import InboxCounts, InboxDetail, InboxItem, InboxSegment
 from esen.services.attachments import list_request_attachments
 from esen.services.queries import NOW, PagedQuery, PageRequest, select_fields
-from esen.services.request_access import HAS_ACCESS, IS_OWN_TARGET, record_access
+from esen.services.request_access import (
+    HAS_ACCESS,
+    IS_OWN_TARGET,
+    lock_targeted_request,
+    record_access,
+)
 from esen.services.request_queries import OFFER_FIELDS
 from esen.services.request_status import CURRENT_OFFER_STATUS, IS_REQUEST_ACTIVE
 from esen.services.runtime import Runtime
@@ -123,6 +128,7 @@ async def open_inbox_request(
     transaction: Transaction, centre_id: UUID, request_id: UUID, is_refresh: bool = False
 ) -> InboxDetail:
     """Returns the request and records the access for its patient."""
+    _, target = await lock_targeted_request(transaction, centre_id, request_id)
     detail = await get_inbox_request(transaction, centre_id, request_id)
     if detail.patient_id is None:
         return detail
@@ -135,7 +141,6 @@ async def open_inbox_request(
         return detail
     record_access(transaction, AccessKind.REQUEST, centre_id, detail.patient_id, request_id)
     if detail.seen_at is None:
-        target = await transaction.session.get_one(RequestTarget, (request_id, centre_id))
         target.seen_at = detail.seen_at = transaction.now
         transaction.publish(RequestStatusEvent(request_id=request_id), detail.patient_id, centre_id)
     return detail

@@ -189,8 +189,9 @@ async def _require_answerable(
 async def _build_offer(
     transaction: Transaction, request: QuoteRequest, centre_id: UUID, creation: OfferCreation
 ) -> Offer:
+    # The share lock makes a concurrent suspension wait, and then withdraw this offer too.
     centre = await transaction.fetch_one(
-        select(Centre.time_zone).where(Centre.id == centre_id, IS_LISTED)
+        select(Centre.time_zone).where(Centre.id == centre_id, IS_LISTED).with_for_update(read=True)
     )
     if centre is None:
         raise ConflictError(f"Centre {centre_id} is not listed", ErrorCode.CENTRE_UNAVAILABLE)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func
 from sqlmodel import col, select
 
-from esen.errors import ConflictError, ErrorCode, NotFoundError
+from esen.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from esen.models.attachments import AttachmentKind
 from esen.models.centres import Centre
 from esen.models.notifications import NotificationKind
@@ -38,7 +38,8 @@ async def create_request(
     transaction: Transaction, patient_id: UUID, creation: RequestCreation
 ) -> UUID:
     """A repeated `client_id` returns the id of the first request."""
-    await lock_user(transaction, patient_id)
+    if (await lock_user(transaction, patient_id)).consent_at is None:
+        raise ForbiddenError("Consent was withdrawn concurrently", ErrorCode.CONSENT_REQUIRED)
     existing = await transaction.fetch_one(
         select(QuoteRequest.id).where(IS_OWN_REQUEST, QuoteRequest.client_id == creation.client_id),
         patient_id=patient_id,

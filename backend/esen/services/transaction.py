@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from esen.clock import get_utc_now
 from esen.gateways.database import Queryable, Row, read_rows
+from esen.gateways.database_errors import translate_transient_errors
 from esen.realtime.broadcast import NOTIFY, Broadcast
 from esen.schemas.events import ServerEvent
 from esen.services.runtime import Runtime
@@ -63,7 +64,8 @@ class Transaction(Queryable):
 @asynccontextmanager
 async def open_transaction(runtime: Runtime) -> AsyncIterator[Transaction]:
     """Commits on exit, or rolls back when the body raises."""
-    async with runtime.database.create_session() as session:
-        transaction = Transaction(runtime, session)
-        yield transaction
-        await transaction.commit()
+    with translate_transient_errors():
+        async with runtime.database.create_session() as session:
+            transaction = Transaction(runtime, session)
+            yield transaction
+            await transaction.commit()

@@ -1,4 +1,4 @@
-"""A few writers that behave as the app's outbox: each retries a message until it is acknowledged."""
+"""Writers that behave as the app's outbox: each retries a message until it is acknowledged."""
 
 import threading
 from concurrent.futures import ThreadPoolExecutor

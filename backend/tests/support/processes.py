@@ -68,7 +68,8 @@ def run_server_process(environment, log_directory, executable=ESEN_EXECUTABLE):
     log_path = log_directory / f"server-{port}.log"
     with log_path.open("w") as log_file:
         process = subprocess.Popen(
-            [executable, "serve", "--port", str(port)],
+            # Poetry can write a relative interpreter path into the script, which `cwd` would break.
+            [executable.with_name("python"), executable, "serve", "--port", str(port)],
             env=os.environ | environment,
             cwd=log_directory,
             stdout=log_file,

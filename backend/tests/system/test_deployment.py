@@ -82,7 +82,8 @@ def clients(processes, patient):
 
 
 def get_object_key(db, attachment):
-    return f"files/{db.get(Attachment, attachment['id']).storage_key}"
+    statement = select(Attachment.storage_key).where(Attachment.id == attachment["id"])
+    return f"files/{db.exec(statement).one()}"
 
 
 def request_codes(process, forwarded_addresses):

@@ -10,10 +10,10 @@ from esen.gateways.mail import SmtpMailer
 from esen.models.notifications import Notification
 from esen.services.notification_emails import email_unread_notifications
 from tests.support.messages import build_send_frame
-from tests.support.processes import build_environment, run_server_process
+from tests.support.processes import build_environment, run_server_process, wait_until
 from tests.support.smtp import run_smtp_server
 from tests.system.calls import list_closing_calls, list_journey_calls, run_as_owners
-from tests.system.scenario import MARKER
+from tests.system.scenario import COMPLAINT, MARKER
 
 
 def list_marker_encodings():
@@ -21,6 +21,10 @@ def list_marker_encodings():
     # pg_dump writes bytea as hexadecimal. Base64 depends on the offset modulo 3.
     base64_forms = [base64.b64encode(marker[offset : offset + 6]) for offset in range(3)]
     return [marker, marker.hex().encode(), *base64_forms]
+
+
+def wait_for_matcher_training(patient):
+    wait_until(lambda: patient.post("/match", json={"text": COMPLAINT}).is_success)
 
 
 def send_socket_messages(patient, thread):
@@ -63,6 +67,7 @@ def test_journey_leaves_no_plaintext(server, settings, scenario, db, monkeypatch
         run_server_process(environment, tmp_path) as process,
     ):
         clients = {name: process.create_client(c.token) for name, c in scenario.clients.items()}
+        wait_for_matcher_training(clients["patient"])
         run_as_owners(list_journey_calls(scenario.ids), clients)
         send_socket_messages(clients["patient"], {"id": scenario.ids.thread})
         send_invalid_requests(clients["patient"])

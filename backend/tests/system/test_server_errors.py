@@ -2,7 +2,7 @@ from contextlib import contextmanager
 from dataclasses import replace
 from unittest.mock import Mock
 
-from sqlalchemy import text
+from sqlalchemy import delete, text
 from sqlmodel import select
 
 from dev.application import create_dev_gateways
@@ -42,7 +42,7 @@ def test_deadlock_is_reported_as_unavailable(engine, patient, staff):
 
 
 def test_pool_timeout_is_reported_as_unavailable(monkeypatch, settings, engine, patient):
-    monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", 1, raising=False)
+    monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", 1)
 
     with (
         open_client(patient, settings, database_pool_size=1) as client,
@@ -64,6 +64,13 @@ def test_connection_lost_during_a_statement_is_reported_as_unavailable(engine, p
         )
 
     assert get_error(update.result()) == UNAVAILABLE
+
+
+def test_reference_to_a_concurrently_deleted_row_is_retryable(engine, patient, staff):
+    with hold_locks(engine, delete(User).where(User.id == staff.user.id)) as removal:
+        creation = removal.start_blocked_call(lambda: post_request(patient, staff))
+
+    assert get_error(creation.result()) == UNAVAILABLE
 
 
 def test_file_store_failure_is_reported_as_unavailable(settings, patient, tmp_path):
