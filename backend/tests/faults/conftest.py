@@ -4,11 +4,9 @@ import os
 import subprocess
 
 import pytest
-from sqlmodel import Session
 
 from dev.settings import create_dev_settings
 from tests.faults.cluster import run_cluster
-from tests.support.factory import Factory
 from tests.support.processes import ESEN_EXECUTABLE, build_environment, run_server_process
 from tests.support.smtp import run_smtp_server
 
@@ -50,13 +48,6 @@ def processes(cluster, environment, tmp_path):
 
 
 @pytest.fixture
-def db(environment, engine):
-    autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
-    with Session(autocommit_engine, expire_on_commit=False) as session:
-        yield session
-
-
-@pytest.fixture
-def factory(db, settings, processes):
-    """Its clients use the second process, which no test kills."""
-    return Factory(db, settings, processes[1].create_client)
+def server(processes):
+    """The process that `patient` and `staff` use. No test kills it."""
+    return processes[1]

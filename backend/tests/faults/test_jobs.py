@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 import time_machine
-from sqlmodel import select
+from sqlmodel import insert, select
 
 from dev.application import create_dev_gateways
 from esen.clock import get_utc_now
@@ -46,13 +46,15 @@ def test_job_runs_once_after_the_leader_is_killed(processes, assert_job_runs_onc
     assert_job_runs_once()
 
 
-def test_hourly_job_runs_in_a_process_that_is_seconds_old(settings, db):
+def test_hourly_job_runs_in_a_process_that_is_seconds_old(environment, settings, engine):
     hour_start = datetime(2027, 3, 1, 7, tzinfo=UTC)
-    db.add(RateLimitCounter(key_hash="expired", hit_count=1, window_ends_at=hour_start))
-    db.commit()
+    counter = {"key_hash": "expired", "hit_count": 1, "window_ends_at": hour_start}
+    with engine.begin() as connection:
+        connection.execute(insert(RateLimitCounter), counter)
 
     def is_counter_deleted():
-        return not db.exec(select(RateLimitCounter).filter_by(key_hash="expired")).all()
+        with engine.connect() as connection:
+            return not connection.scalar(select(RateLimitCounter).filter_by(**counter))
 
     async def run_until_counter_is_deleted():
         runtime = Runtime(settings, create_dev_gateways(settings))
