@@ -1,11 +1,11 @@
-from datetime import UTC, date, datetime
+from datetime import date
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from esen.models.health_records import DoseStatus
-from esen.schemas.base import Schema, constrain_text
+from esen.schemas.base import Instant, Schema, constrain_text
 
 MAX_BATCH_SIZE = 100
 
@@ -16,9 +16,6 @@ def sort_distinct_times(times: list[str]) -> list[str]:
     return sorted(times)
 
 
-Instant = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
-]
 ChangeNumber = Annotated[int, Field(ge=0, lt=2**53)]
 LocalDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1))]
 LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]

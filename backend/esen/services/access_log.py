@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime
 from sqlalchemy import bindparam, func
 from sqlmodel import col
 
@@ -10,7 +9,7 @@ from esen.clock import get_utc_now
 from esen.gateways.database import Queryable
 from esen.models.centres import Centre
 from esen.models.requests import AccessLogEntry, QuoteRequest, RequestTarget
-from esen.schemas.base import Page
+from esen.schemas.base import Instant, Page
 from esen.schemas.privacy import AccessGrant, AccessLogItem
 from esen.services.queries import PagedQuery, PageRequest, select_fields
 from esen.services.request_access import HAS_ACCESS, IS_OWN_REQUEST
@@ -40,7 +39,7 @@ ACCESS_GRANTS = PagedQuery(
     col(QuoteRequest.created_at),
     col(QuoteRequest.id),
     col(RequestTarget.centre_id),
-    cursor_type=tuple[AwareDatetime, UUID, UUID],
+    cursor_type=tuple[Instant, UUID, UUID],
 )
 
 

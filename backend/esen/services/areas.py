@@ -1,6 +1,8 @@
 import tomllib
 from importlib.resources import files
+from typing import Annotated
 
+from pydantic import Field
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -8,7 +10,7 @@ from esen.errors import InvalidInputError
 from esen.gateways.database import Queryable
 from esen.models.areas import TreatmentArea
 from esen.schemas.areas import Area, AreaFile
-from esen.schemas.base import Page
+from esen.schemas.base import AreaId, Page
 from esen.services.queries import PagedQuery, PageRequest, select_fields
 from esen.services.transaction import Transaction
 
@@ -18,7 +20,7 @@ AREAS = PagedQuery(
     TreatmentArea.position,
     TreatmentArea.id,
     descending=False,
-    cursor_type=tuple[int, str],
+    cursor_type=tuple[Annotated[int, Field(ge=-(2**31), lt=2**31)], AreaId],
 )
 
 

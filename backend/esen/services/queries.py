@@ -9,7 +9,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     DateTime,
@@ -24,7 +24,7 @@ from sqlmodel import SQLModel
 
 from esen.errors import InvalidInputError
 from esen.gateways.database import Queryable, Row
-from esen.schemas.base import Schema
+from esen.schemas.base import Instant, Schema
 
 # The application's clock, passed as the `now` parameter.
 NOW = bindparam("now", type_=DateTime(timezone=True))
@@ -57,7 +57,7 @@ class PagedQuery:
         statement: ColumnSelect,
         *sort_keys: Any,
         descending: bool = True,
-        cursor_type: Any = tuple[AwareDatetime, UUID],
+        cursor_type: Any = tuple[Instant, UUID],
     ) -> None:
         self._key_names = [f"sort_key_{index}" for index in range(len(sort_keys))]
         self._cursor_adapter = TypeAdapter(cursor_type)

@@ -20,7 +20,8 @@ def encode_cursor(keys):
 def list_cursors():
     row_id = str(uuid4())
     keys = [*INSTANTS, "a\x00b", 2**63]
-    return [encode_cursor([key, *[row_id] * id_count]) for key in keys for id_count in range(3)]
+    suffixes = [[], [row_id], [row_id, row_id], ["dental"]]
+    return [encode_cursor([key, *suffix]) for key in keys for suffix in suffixes]
 
 
 def is_paged(call):
