@@ -2,7 +2,12 @@ import { classifyEmergency, detectEmergency } from './emergency';
 
 const EMERGENCIES = {
   heart: ['I have crushing chest pain', 'kalbim sıkışıyor', 'pressure in my chest and jaw'],
-  stroke: ['her face is drooping', 'babamın ağzı kaydı', 'sol tarafım tutmuyor'],
+  stroke: [
+    'her face is drooping',
+    'her words are coming out wrong',
+    'babamın ağzı kaydı',
+    'sol tarafım tutmuyor',
+  ],
   breathing: ["I can't breathe", 'nefes alamıyorum', 'he is not breathing'],
   consciousness: ['she passed out', 'annem uyanmıyor', 'bilinci yerinde değil'],
   seizure: ['my son is having a seizure', 'havale geçiriyor'],
@@ -10,6 +15,8 @@ const EMERGENCIES = {
   anaphylaxis: ['hives and wheezing after peanuts', 'arı soktu, dudaklarım şişti'],
   poisoning: ['I took a whole bottle of pills', 'çocuk çamaşır suyu içti'],
   injury: ['he fell off a ladder', 'üstüne kaynar su döküldü'],
+  'after surgery': ['3 days after my operation I have a fever', 'ameliyat yerim açıldı'],
+  'danger to others': ['the voices want me to hurt people', 'birine zarar vereceğim'],
   sight: ['I suddenly cannot see', 'gözüme perde indi'],
   pregnancy: ['30 weeks pregnant and bleeding', 'hamileyim, kanamam var'],
   infant: ['my 3 week old has a fever', 'bebeğim 20 günlük, ateşi 38,5'],
@@ -86,6 +93,36 @@ describe('detectEmergency', () => {
       expect(detectEmergency(text)).toBe(true);
     },
   );
+
+  it.each([
+    'He has had diabetes for years. His face is drooping.',
+    'annem yıllardır tansiyon hastası, ağzı kaydı',
+    'I wear glasses and have lost the vision in my left eye',
+    'I had IVF and my waters broke',
+    'he passed out and broke a tooth',
+    "can't live with this, want to die",
+    'I burned my arm badly, will it scar',
+  ])('keeps unrelated context from hiding the sign in "%s"', (text) => {
+    expect(detectEmergency(text)).toBe(true);
+  });
+
+  it.each(['A 49-year-old has a blood pressure of 220/130', 'I took 16 paracetamol 500 mg'])(
+    'keeps a harmless number from hiding the dangerous one in "%s"',
+    (text) => {
+      expect(detectEmergency(text)).toBe(true);
+    },
+  );
+
+  it.each(['oxygen 98, pulse 72', 'I took 50 mg tablets'])(
+    'ignores the harmless number in "%s"',
+    (text) => {
+      expect(detectEmergency(text)).toBe(false);
+    },
+  );
+
+  it('ignores a sign that its own clause calls long-standing', () => {
+    expect(detectEmergency('I have been short of breath for years')).toBe(false);
+  });
 
   it('does not count the words of a dismissed sign towards the warning score', () => {
     expect(detectEmergency('burnumdan nefes alamıyorum')).toBe(false);

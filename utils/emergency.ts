@@ -47,7 +47,7 @@ function areNearby({ tokens }: AnalysedText, first: Match, second: Match): boole
     second.some(
       (secondIndex) =>
         Math.abs(firstIndex - secondIndex) <= MAX_EXCLUSION_DISTANCE &&
-        tokens[firstIndex]?.sentenceIndex === tokens[secondIndex]?.sentenceIndex,
+        tokens[firstIndex]?.clauseIndex === tokens[secondIndex]?.clauseIndex,
     ),
   );
 }
@@ -65,19 +65,30 @@ function partitionMatches(text: AnalysedText, sign: CompiledSign) {
   };
 }
 
-function findEmergencySigns(text: AnalysedText): string[] {
-  const { emergencySigns, acutePhrases, remotePastPhrases } = getRules();
-  const getClauseIndex = (index: number) => text.tokens[index]?.clauseIndex;
-  const isAcute = findMatches(text, acutePhrases).some((match) => !isNegated(text, match));
-  const pastClauses = new Set(findMatches(text, remotePastPhrases).flat().map(getClauseIndex));
-  const isCurrent = (match: Match) =>
-    match.some((index) => !pastClauses.has(getClauseIndex(index)));
+/**
+ * Context applies only to its own clause or sentence. In "diabetic for years, his face is
+ * drooping", the duration says nothing about the face.
+ */
+function hasCurrentMatch(text: AnalysedText, sign: CompiledSign, matches: Match[]): boolean {
+  const getTokens = (match: Match) => match.flatMap((index) => text.tokens[index] ?? []);
+  const historyTokens = findMatches(text, sign.historyPhrases).flatMap(getTokens);
+  const routineTokens = findMatches(text, sign.routineContexts).flatMap(getTokens);
+  return matches
+    .flatMap(getTokens)
+    .some(
+      ({ clauseIndex, sentenceIndex }) =>
+        !historyTokens.some((token) => token.clauseIndex === clauseIndex) &&
+        !routineTokens.some((token) => token.sentenceIndex === sentenceIndex),
+    );
+}
 
+function findEmergencySigns(text: AnalysedText): string[] {
+  const { emergencySigns, acutePhrases } = getRules();
+  const isAcute = findMatches(text, acutePhrases).some((match) => !isNegated(text, match));
   return emergencySigns
     .filter((sign) => {
       const matches = partitionMatches(text, sign).affirmed;
-      if (isAcute) return matches.length > 0;
-      return matches.some(isCurrent) && findMatches(text, sign.routineContexts).length === 0;
+      return matches.length > 0 && (isAcute || hasCurrentMatch(text, sign, matches));
     })
     .map(({ name }) => name);
 }

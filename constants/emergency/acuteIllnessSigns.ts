@@ -1,7 +1,5 @@
 import type { Sign } from '@/types/emergency';
 
-import { LONG_STANDING_PHRASES } from './context';
-
 /** Abdomen, urinary tract, pregnancy and infants. Each sign is an emergency by itself. */
 export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
   acuteAbdomen: {
@@ -18,13 +16,19 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       '@abdomen is|feels|went|gone .. hard ~ @pain',
       'pulsating|pulsatile ~ mass|lump|@abdomen',
       '@pain ~ moved|migrat*|shifted .. right',
-      'hernia ~ stuck|hard|purple|@vomiting',
+      'hernia ~ stuck|hard|purple|irreducible|strangulat*|incarcerat*|@vomiting',
       '@abdomen ~ @pain ~ @cannot .. stand|move|walk|straighten',
       'between .. shoulder blades ~ @sudden|ripp*|tearing|tore|@severe',
       '@sudden ~ @severe .. back ~ @pain',
-      'peritonitis|peritonism|pancreatitis|intussusception|perforated .. ulcer|bowel',
+      'peritonitis|peritonism|intussusception|volvulus|mcburney*',
+      'acute pancreatitis|abdomen|cholecystitis',
+      'perforated .. ulcer|bowel',
+      'rebound tenderness',
       'appendix ~ burst|ruptur*',
       'aneurysm ~ burst|ruptur*|leak*',
+      '@pain ~ @abdomen .. is|feels|went|gone hard',
+      '@pain ~ goes|going|moves|radiat*|spread*|shoot* .. testic*|groin ~ side|flank|loin',
+      '@cannot .. comfortable position',
     ],
     tr: [
       '@abdomen|böğr*|yan ~ @pain|saplan* ~ @severe|@sudden|bıçak',
@@ -38,8 +42,11 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       '@pain ~ sağ* .. kaydı|indi|vurdu ~ @abdomen',
       'kürek|sırt* ~ @sudden ~ @pain',
       'böyle .. @abdomen ağrı*',
+      'fıtı* ~ sertleş*|morar*|boğul*',
+      'fıtı* .. içeri girmiy*',
     ],
-    routineContexts: [...LONG_STANDING_PHRASES, 'period|periods|menstrua*|adet*|regl*'],
+    routineContexts: ['period|periods|menstrua*|adet*|regl*'],
+    canBeChronic: true,
   },
   testicularPain: {
     en: ['@testicle ~ @pain|@swelling ~ @severe|@sudden', '@severe|@sudden .. @pain ~ @testicle'],
@@ -56,7 +63,7 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
     ],
     tr: ['idrar*|çiş* .. yapamıy*|yapamad*|çıkamıy*|çıkmıy*', 'işeyemiy*'],
     exclusions: ['hold|control|properly|fully|rahat|tam'],
-    routineContexts: LONG_STANDING_PHRASES,
+    canBeChronic: true,
   },
   obstetricEmergency: {
     en: [
@@ -71,6 +78,8 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       'no|reduced|decreased fetal|foetal movement*',
       '@not|no .. kicks|movements ~ pregnant|baby|weeks',
       'waters .. gone|went|burst',
+      'cord ~ hanging|prolaps*|vagina',
+      'regular contractions',
     ],
     tr: [
       'suyum|suyu geldi|geliyo*|patladı|boşaldı',
@@ -80,11 +89,14 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       'düşük yapıyo*',
       '@infant .. hareket* .. etmiy*|hissetmiy*|hissedemiy*|azaldı|durdu|yok',
       '@infant .. oynamıy*|kıpırdamıy*|tekmelemiy*',
+      'kordon* .. çıktı|sarktı|görünüyo*',
+      'hamile*|gebe*|haftalık .. sancı* .. başladı|sıklaş*|düzenli',
+      'düzenli sancı* ~ hamile*|gebe*|haftalık',
     ],
-    routineContexts: [
-      'history of',
-      'previous|ivf|fertility|tüp|geçirdim|geçirmiştim',
-      'after .. ectopic',
+    exclusions: [
+      'previous|history|after|had .. ectopic|eclampsia|preeclampsia',
+      'gebelik|preeklampsi* .. geçirdim|geçirmiştim|sonra*',
+      'having|had my|a baby',
     ],
   },
   infantEmergency: {
@@ -96,6 +108,9 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       'inconsolabl*',
       '@infant ~ shaken|dropped',
       'jelly ~ stool*|poo|nappy|diaper',
+      '@infant ~ rolled|fell|fallen off',
+      '@infant ~ weak cry',
+      'soft spot ~ sticking|swollen|raised|tense',
     ],
     tr: [
       'bıngılda* .. şiş*|kabar*|çök*',
@@ -104,6 +119,8 @@ export const ACUTE_ILLNESS_SIGNS: Record<string, Sign> = {
       '@infant .. düşürdü*|sars*',
       '@infant .. yataktan|kucaktan|kucağımdan .. @fall',
       '@infant .. gevşek|gevşedi|cansız|halsiz* ~ emmiy*|gibi|uyan*',
+      '@infant .. hiç emmiy*|emmed*',
+      'ağlama*|sesi .. cılız',
     ],
     exclusions: ['a|slight limp'],
   },

@@ -67,10 +67,43 @@ export const CIRCUMSTANCES = {
       'kırkı çıkma*',
     ],
   },
-  diabetes: { en: ['diabet*|insulin', 'type 1|one'], tr: ['diyabet*', 'şeker hasta*', 'tip 1'] },
+  diabetes: {
+    en: [
+      'diabet*|insulin',
+      'type 1|one',
+      'glyburide|glibenclamide|gliclazide|glipizide|glimepiride',
+    ],
+    tr: ['diyabet*', 'şeker hasta*', 'tip 1'],
+  },
   immunosuppression: {
-    en: ['chemo*|neutropeni*|immunocompromised|immunosuppress*', 'kidney|liver|marrow transplant'],
+    en: [
+      'chemo*|neutropeni*|immunocompromised|immunosuppress*',
+      'kidney|liver|marrow transplant',
+      'sickle cell',
+      'splenectomy|asplenia|leukaemia|leukemia',
+    ],
     tr: ['kemoterapi*|kemo', 'böbrek|karaciğer|ilik nakl*'],
+  },
+  adrenalInsufficiency: { en: ['addison*', 'adrenal insufficiency'], tr: ['addison*'] },
+  recentProcedure: {
+    en: [
+      'day|days|hours|week after|since|post .. surgery|operation|op|sleeve|bypass|liposuction|tuck|bbl|section|procedure|colonoscopy|retrieval',
+      'surgery|operation|op|sleeve|bypass|liposuction|tuck|bbl .. days|yesterday',
+      'postoperative|postop',
+    ],
+    tr: [
+      'ameliyat*|operasyon*|sezaryen* .. gün|hafta sonra|önce|oldu',
+      'dün|yeni .. ameliyat oldu*',
+    ],
+  },
+  missedDialysis: {
+    en: ['missed|skipped ~ dialysis|haemodialysis|hemodialysis'],
+    tr: ['diyaliz* .. gidemed*|gitmed*|kaçır*|atla*'],
+  },
+  cancer: { en: ['cancer|metasta*|myeloma|lymphoma'], tr: ['kanser*|metastaz*'] },
+  vascularDisease: {
+    en: ['atrial fibrillation', 'afib|aneurysm|hypertensi*|coronary|stent|stents'],
+    tr: ['anevrizma*|stent*', 'kalp hasta*'],
   },
   anticoagulant: {
     en: ['warfarin|coumadin|anticoagula*|eliquis|apixaban|xarelto|rivaroxaban|thinner|thinners'],
@@ -100,6 +133,7 @@ export const CIRCUMSTANCES = {
       'central|south america',
       'southeast asia',
       'tick bite|bites',
+      'thailand|cambodia|vietnam|indonesia|pakistan|sudan|congo|brazil|tick|ticks|mosquito*',
     ],
     tr: ['sıtma*|afrika*|hindistan*|kene|kenenin|keneyi'],
   },
@@ -136,6 +170,7 @@ export const CIRCUMSTANCES = {
     en: [
       'hit|hitting|banged|bumped|struck|knocked|smashed|blow|kicked|landed|@fall .. @head',
       'concussion',
+      '@swelling|lump|dent ~ @head ~ @fall|rolled|dropped',
     ],
     tr: ['@head .. çarp*|vurdu*|vurmuş|darbe*', '@head üstü*|üzeri* .. @fall'],
   },

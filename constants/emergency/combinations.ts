@@ -10,7 +10,11 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
     ['sweating', 'breathSymptom'],
   ],
   heartAttackWithRadiation: [['chestSymptom'], ['armOrJawPain']],
-  heartAttackAsIndigestion: [['indigestion'], ['sweating'], ['armOrJawPain', 'pallor', 'vomiting']],
+  heartAttackAsIndigestion: [
+    ['indigestion'],
+    ['sweating'],
+    ['armOrJawPain', 'pallor', 'vomiting', 'malaise', 'vascularDisease', 'diabetes'],
+  ],
   unstableArrhythmia: [
     ['racingHeart'],
     ['dizziness', 'breathSymptom', 'pallor'],
@@ -22,11 +26,15 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
     ['dizziness', 'drowsiness', 'confusion', 'abdominalPain'],
   ],
   pulmonaryEmbolism: [['swollenCalf'], ['breathSymptom', 'chestSymptom', 'racingHeart']],
-  deepVeinThrombosis: [['swollenCalf'], ['calfPain'], ['immobility']],
+  deepVeinThrombosis: [['swollenCalf'], ['calfPain'], ['immobility', 'asymmetry', 'acuteOnset']],
   severeChestInfection: [['fever'], ['breathSymptom'], ['drowsiness', 'racingHeart', 'pallor']],
   meningitis: [['fever', 'severeHeadache'], ['stiffNeck']],
   meningitisWithPhotophobia: [['fever'], ['headache'], ['photophobia']],
-  feverWithRash: [['fever'], ['rash'], ['headache', 'drowsiness', 'stiffNeck']],
+  feverWithRash: [
+    ['fever'],
+    ['rash'],
+    ['headache', 'drowsiness', 'stiffNeck', 'dizziness', 'spreadingRedness'],
+  ],
   feverWithPurpura: [['fever'], ['purpleRash']],
   sepsis: [
     ['fever', 'rigors', 'infection'],
@@ -41,7 +49,10 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
   neutropenicFever: [['fever', 'rigors'], ['immunosuppression']],
   malaria: [['fever', 'rigors'], ['tropicalTravel']],
   kidneyInfection: [['fever', 'rigors'], ['flankPain'], ['vomiting']],
-  deepNeckInfection: [['fever', 'facialSwelling'], ['cannotSwallow']],
+  deepNeckInfection: [
+    ['fever', 'facialSwelling'],
+    ['cannotSwallow', 'jawStiffness'],
+  ],
   ketoacidosis: [
     ['diabetes', 'thirst'],
     ['vomiting', 'abdominalPain'],
@@ -109,10 +120,13 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
     ['abdominalPain'],
     ['severePain', 'dizziness', 'acuteOnset', 'pallor', 'sharpPain'],
   ],
-  illNewborn: [['youngInfant'], ['fever', 'poorFeeding', 'drowsiness', 'breathSymptom']],
+  illNewborn: [
+    ['youngInfant'],
+    ['fever', 'poorFeeding', 'drowsiness', 'breathSymptom', 'persistentVomiting'],
+  ],
   illInfant: [
     ['infant'],
-    ['poorFeeding', 'lowUrineOutput', 'drowsiness'],
+    ['poorFeeding', 'lowUrineOutput', 'drowsiness', 'alarmingAppearance'],
     ['fever', 'vomiting', 'diarrhoea', 'pallor'],
   ],
   heatStroke: [['heatExposure'], ['fever', 'vomiting', 'drowsiness']],
@@ -131,5 +145,24 @@ export const COMBINATIONS: Record<string, readonly (readonly SupportingSignName[
   ],
   septicJoint: [['swollenJoint'], ['fever', 'rigors']],
   bleedingWithFaintness: [['bleeding'], ['dizziness', 'pallor', 'racingHeart', 'anticoagulant']],
+  orbitalCellulitis: [['orbitalSwelling'], ['fever']],
+  cornealInfection: [['redEye'], ['eyePain'], ['visualDisturbance', 'photophobia']],
+  bulbarWeakness: [['droopingEyelids', 'visualDisturbance'], ['impairedSwallowing']],
+  rhabdomyolysis: [['darkUrine'], ['musclePain']],
+  serotoninSyndrome: [['muscleSpasm'], ['fever'], ['sweating', 'confusion', 'racingHeart']],
+  adrenalCrisis: [['adrenalInsufficiency'], ['vomiting', 'diarrhoea', 'fever', 'dizziness']],
+  spinalInfection: [['backPain'], ['fever'], ['weakness']],
+  surgicalComplication: [
+    ['recentProcedure'],
+    ['fever', 'rigors', 'breathSymptom', 'racingHeart', 'persistentVomiting', 'swollenCalf'],
+  ],
+  spinalCordCompression: [['cancer'], ['backPain'], ['weakness', 'cannotStand']],
+  abdominalIschaemia: [['vascularDisease'], ['abdominalPain'], ['severePain', 'suddenOnset']],
+  feverWithImmobility: [['fever'], ['cannotStand']],
+  vomitingInPregnancy: [['pregnancy'], ['lowUrineOutput']],
+  uraemia: [
+    ['missedDialysis'],
+    ['racingHeart', 'breathSymptom', 'weakness', 'malaise', 'vomiting'],
+  ],
   childIngestion: [['youngChild'], ['ingestion']],
 };

@@ -22,12 +22,12 @@ export const NEGATION_GRAMMARS: readonly NegationGrammar[] = [
   },
   {
     direction: -1,
-    negators: 'değil|değilim|değildi|düşünmüyorum',
+    negators: 'değil|değilim|değildi|düşünmüyorum|düşünmedim',
     listNegators:
       'yok|yoktu|yoktur|olmadı|olmuyor|olmadan|yaşamadım|yaşamıyorum|yaşamadı|çekmiyorum|geçirmedim|geçirmedi',
     listConjunctions: 've|veya|ya|yada',
     fillers:
-      'da|de|hiç|falan|filan|gibi|bir|şey|şikayetim|şikayeti|sorunum|sorun|problemim|durumu|öyküm|herhangi|düşüncem',
+      'da|de|hiç|falan|filan|gibi|bir|şey|şikayetim|şikayeti|sorunum|sorun|problemim|durumu|öyküm|herhangi|düşüncem|etmeyi|vermeyi',
   },
 ];
 
@@ -36,10 +36,10 @@ export const NEGATION_CANCELLERS = 'like|such|until|till|before|böyle|böylesi'
 
 /** Words that start a new clause even without punctuation. */
 export const CLAUSE_OPENERS =
-  'and|but|now|however|although|though|then|just|only|except|yet|who|when|presents|ama|fakat|ancak|şimdi|sadece|yalnız|lakin';
+  'and|but|now|however|although|though|then|just|only|except|yet|who|presents|ama|fakat|ancak|şimdi|sadece|yalnız|lakin';
 
 /** Words that end a negated list. */
-export const LIST_TERMINATORS = 'i|im|ive|he|she|it|is|are|was|am|has|with|var|oldu';
+export const LIST_TERMINATORS = 'when|i|im|ive|he|she|it|is|are|was|am|has|with|var|oldu';
 
 /** A Turkish finite verb ends its clause. English past tenses do not have these endings. */
 export const FINITE_VERB_PATTERN = /..(yor|yorum|yo|yom|[dt][iu]m?|m[iu]st?[iu]?m?)$|^var$/;
@@ -52,7 +52,7 @@ export const REMOTE_PAST_PHRASES = [
   'year|years|months|yrs|decade|decades ago|back|earlier',
   'last year|summer|winter|spring|autumn',
   'in 1950..2099',
-  'as a baby|child|kid|teenager|teen',
+  'as a baby|toddler|child|kid|teenager|teen',
   'in .. childhood',
   'in the past',
   'used to',
@@ -74,6 +74,9 @@ export const ACUTE_PHRASES = [
   'happening|started|having .. again',
   'now .. worse|again|back',
   'much worse',
+  'just @fall|burned|burnt|cut|took|swallowed|collapsed|crashed',
+  'will it|this|that .. scar',
+  'iz|izi kalır',
   'şu an|anda',
   'az|biraz|dakika|saat önce',
   'bu sabah|akşam|gece',
@@ -85,9 +88,9 @@ export const ACUTE_PHRASES = [
   'gündür|dünden',
 ];
 
-/** Routine contexts shared by several signs. */
+/** A sign that can be chronic is routine in the same clause as one of these. */
 export const LONG_STANDING_PHRASES = [
-  'for|past|last .. years|months|year',
+  'for|past|last|over .. years|months|year',
   'since childhood|birth',
   'chronic|occasional*|sometimes',
   'yıllardır|yıldır|senedir|senelerdir|aylardır|aydır|kronik|bazen|çocukluğumdan|doğuştan',
@@ -95,21 +98,28 @@ export const LONG_STANDING_PHRASES = [
   'zaman zaman',
 ];
 
-export const AFTERCARE_PHRASES = [
-  'rehab*|physio*|checkup|screening|prevent*|risk|risks|survivor|recovered|recovering|recovery|scar|scars|scarring',
-  'check|follow up',
+/** Treatment of what an earlier event left behind. */
+export const REHABILITATION_PHRASES = [
+  'rehab*|physio*|rehabilitasyon*|fizyoterapi*',
   'physical|speech therapy',
+  'fizik tedavi*',
+  'konuşma terapi*',
+];
+
+/** Context in which the name of an event, such as "stroke", is not a report of one. */
+export const AFTERCARE_PHRASES = [
+  ...REHABILITATION_PHRASES,
+  'checkup|screening|prevent*|risk|risks|survivor|recovered|recovering|recovery|scar|scars|scarring',
+  'check|follow up',
   'family history',
   'runs|run in .. family',
   'died of|from',
   'krizinden|felçten öldü*|kaybet*',
   'second opinion',
-  'rehabilitasyon*|fizyoterapi*|checkup*|tarama*|riski*|ailede|ailemde|ailemizde|vefat|izi|izler*|izini*|takib*|takip|kontrol|kontrolü*|kontrole',
-  'fizik tedavi*',
-  'konuşma terapi*',
+  'checkup*|tarama*|riski*|ailede|ailemde|ailemizde|vefat|izi|izler*|izini*|takib*|takip|kontrol|kontrolü|kontrolüm|kontrole',
 ];
 
-/** Expressions that only resemble an emergency. A match cannot use just part of one. */
+/** Expressions whose words only resemble an emergency. A match cannot use just part of one. */
 export const IDIOMS = [
   'blood pressure|test|tests|work|count|results|type|group|donation|vessel|vessels',
   'chest hair|xray|x|ct|workout|press|acne|tattoo|reduction|muscles|fat|liposuction',
@@ -135,7 +145,24 @@ export const IDIOMS = [
   'nöbetçi*',
   'food poisoning',
   'kriz* geçirecektim',
+  'kalp kriz* geçirecektim',
   'emergency dentist|dental|c|caesarean|cesarean|contracepti*',
   'non bloody',
+  'breathing comfortably|normally|fine|easily|well',
   'dying to|for',
+  'die .. hair',
+  'live|living with|in|abroad',
+  'gözlükle|burunla|dişlerle yaşamak',
+  'electric shock pain|pains|sensation*|feeling*',
+  'like .. electric shock',
+  'elektrik çarp* gibi',
+  'gibi elektrik çarp*',
+  'bıçak saplan* gibi',
+  'blood in .. pee|urine|semen|wee',
+  // Numbers that are not a critical measurement or a tablet count
+  '20..99 year|years|yaş*|kilo*|kg',
+  '10..999 mg|mcg|days|gün|gündür',
+  '100..179 60..110',
+  'pulse|hr|nabız|nabz* 50..100',
+  'heart rate 50..100',
 ];

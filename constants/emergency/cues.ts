@@ -11,6 +11,7 @@ export const CUES = {
     en: [
       'my|our .. dad*|father*|mum*|mom*|mother*|husband*|wife*|son|sons|daughter*|kid*|child*|boy|girl|brother*|sister*|friend*|boyfriend|girlfriend|partner|neighbo*|roommate|colleague|uncle|aunt',
       'grandpa*|grandma*|grandad*|grandfather*|grandmother*|granny|nan|hubby|toddler|@infant|hes|shes|someone',
+      'my|our 1..24 week|month|year|yr old',
     ],
     tr: [
       'baba*|anne*|dede*|nine*|eşim*|kocam*|karım*|oğl*|kızım*|çocuk|çocuğ*|kardeş*|abim*|abla*|arkadaş*|komşu*|kayın*|teyze*|amca*|dayım*|halam*|torun*|biri',
@@ -18,11 +19,13 @@ export const CUES = {
     exclusions: ['my|our .. has|had .. similar|same'],
   },
   vitalFunction: {
-    en: [
-      'chest|heart|ribs|lungs|breath*|breth*|speech|speak*|talk*|words|awake|wake|conscious*|airway|tongue',
-    ],
-    tr: ['@chest|kalb*|nefes*|soluk|soluğ*|konuş*|dili|dilim|bilinc*|nabz*|uyan*'],
+    en: ['chest|heart|ribs|lungs|breath*|breth*|conscious*|airway|tongue'],
+    tr: ['@chest|kalb*|nefes*|soluk|soluğ*|dili|dilim|bilinc*|nabz*'],
     exclusions: ['heart rate|sounds', 'lungs|chest .. clear|normal'],
+  },
+  responsiveness: {
+    en: ['speech|speak*|talk*|words|awake|wake|respon*|answer*|understand*'],
+    tr: ['konuş*|uyan*|tepki*'],
   },
   vulnerableBodyPart: {
     en: ['head|neck|throat|face|mouth|lips|arm|side|@eye|vision|@abdomen|body|bone'],
@@ -36,10 +39,10 @@ export const CUES = {
   },
   alarmingAppearance: {
     en: [
-      'blue|purple|grey|gray|floppy|limp|stiff|shaking|jerk*|twitch*|foam*|froth*|drool*|gurgl*|screaming|staring|blank|bulging|glazed|cold|twisted|bent|floor|ground|gagging|moaning|groaning',
+      'blue|purple|grey|gray|floppy|limp|stiff|shaking|jerk*|twitch*|foam*|froth*|drool*|gurgl*|screaming|staring|blank|bulging|glazed|cold|twisted|bent|floor|ground|gagging|moaning|groaning|pumping|spurting|slumped|blotchy',
     ],
     tr: [
-      'mosmor|morar*|kaskatı|kasıl*|titri*|köpü*|salya*|çığlık|bağırıyo*|inliyo*|yerde|yere|buz|hareketsiz|yamu*',
+      'mosmor|morar*|kaskatı|kasıl*|titri*|köpü*|salya*|çığlık|bağırıyo*|inliyo*|yerde|yere|buz|hareketsiz|yamu*|cılız|hırlıyo*',
       'boş bak*',
     ],
   },
@@ -47,13 +50,20 @@ export const CUES = {
     en: [
       'hit|struck|thrown|smashed|slammed|crash*|accident*|attacked|bitten|stung|sliced|slashed|gash*|ripped|snapped|crushed|trapped|stuck|spilled|splashed|burned|burnt|swallowed|drank|ate|inhaled|shock*|knife|fire|smoke|gas',
       '@fall .. on|onto|from|off|down',
+      'rolled|tumbled off|down',
+      'went through .. window|glass|windscreen',
       'swallow|overdid|wound|injured|injury|stabbed|punched|kicked|bite',
     ],
     tr: [
-      'çarptı*|çarpmış|kaza*|kesti*|kesildi|kırıldı|koptu|ezildi|sıkıştı|battı|saplandı|ısırdı|soktu|yandı|döküldü|yuttu*|yutmuş|içti|içmiş|yedi|yemiş|kaçtı|patladı|duman*|açıldı',
+      'çarptı*|çarpmış|kaza*|kesti*|kesildi|kırıldı|koptu|ezildi|sıkıştı|battı|saplandı|ısırdı|soktu|yandı|döküldü|yuttu*|yutmuş|içti|içmiş|yedi|yemiş|kaçtı|patladı|duman*|yanmış|girdi',
       'üstüne|üzerine|kafasına|başına .. @fall',
       'yapıştı|yaralan*|darbe|tekme*|yumruk*|fırladı',
     ],
+  },
+  abnormalChange: {
+    en: ['funny|weird*|odd|oddly|strange*|wrong', 'not right|normal', 'was fine .. now|then|until'],
+    tr: ['garip*|tuhaf*|acayip*', 'bir şey* oldu|oluyo*', 'iyiydi'],
+    exclusions: ['whats|what .. wrong'],
   },
   intensifier: {
     en: [
@@ -119,6 +129,14 @@ export const CUES = {
       'ayda|haftada|migren*',
       'yemek* sonra',
     ],
+  },
+  priorAssessment: {
+    en: [
+      'mri|ultrasound|endoscopy|biopsy|echo|holter|eeg|specialist',
+      'scan|scans|tests show*|were',
+      'stopped working',
+    ],
+    tr: ['mr|emar|ultrason*|endoskopi*|biyopsi*|tahlil*|tetkik*|dediler|dendi|varmış'],
   },
   oppressiveFeeling: {
     en: ['crush*|squeez*|tight*|pressure|heaviness|tearing|stabbing|choke*'],

@@ -1,6 +1,6 @@
 import type { Sign } from '@/types/emergency';
 
-import { AFTERCARE_PHRASES, LONG_STANDING_PHRASES } from './context';
+import { AFTERCARE_PHRASES } from './context';
 
 /** Injury, burns, poisoning and calls for help. Each sign is an emergency by itself. */
 export const INJURY_SIGNS: Record<string, Sign> = {
@@ -40,9 +40,14 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'knocked down|off|over .. car|van|bike|truck',
       'amputat* ~ accident*|just|saw|machine',
       '@fall .. 2..99 feet|ft|foot|m|floors',
-      'wound ~ burst|opened|split ~ surgery|stitches|operation',
+      'wound|incision|stitches ~ burst|opened|split|gaping',
       'shot in|by',
       'caught|stuck|went|trapped .. lawnmower|mower|machine*|blade|shredder|auger|propeller',
+      'out of .. socket',
+      'just|has|is|looks dislocated',
+      'shortened ~ rotated',
+      '@fall|injury ~ deformity|deformed',
+      'went|fell|put .. through .. window|windscreen|windshield|glass',
     ],
     tr: [
       'bıçaklan*|bıçakladı*|vuruldu*|kurşun|silahla',
@@ -74,9 +79,14 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'ateş edil*|ettiler|açıl*',
       'kamyon*|traktör*|dolap* .. devril*|altında',
       'dikiş* .. patla*|açıl* ~ @bleeding',
+      'kolu*|bacağ*|bileğ*|ayağ* .. ters döndü|duruyo*',
+      'çıktı .. yerine girmiy*|oturmuy*',
+      'ameliyat yer* .. açıldı|patladı',
+      'demir|bıçak|şiş|cam|çivi .. girdi|battı .. çıkaramıy*|çıkmıy*|içinde',
     ],
-    exclusions: ['tooth|teeth|molar|filling|diş|dişim*', 'like|gibi'],
-    routineContexts: [...AFTERCARE_PHRASES, ...LONG_STANDING_PHRASES],
+    exclusions: ['tooth|teeth|molar|filling|diş|dişim*', 'feels|feel|felt like', 'like being'],
+    routineContexts: AFTERCARE_PHRASES,
+    canBeChronic: true,
   },
   burn: {
     en: [
@@ -97,6 +107,7 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'stove|oven|iron|fire|heater|radiator|bbq|barbecue|firework*|kettle .. and .. blister*',
       'stove|oven|iron|fire|heater|bbq|firework* ~ whole ~ blister*',
       'acid|bleach|lye|chemical*|petrol .. splash*|thrown|spill*|sprayed|poured ~ face|skin|arm|hand|leg|me',
+      'firework*|firecracker*|canister .. went|blew off|up',
     ],
     tr: [
       'kaynar|kızgın su*|yağ*|çay*',
@@ -114,17 +125,21 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'kıyafet*|elbise*|üstü .. tutuş*',
       'soba*|ütü*|fırın*|ocak*|ocağ*|mangal* .. su topladı',
       'ruhu*|çamaşır|kimyasal*|açıcı* .. sıçra*|döküldü*',
+      'fişek|maytap|torpil .. patla*',
+      'soba*|ocağ*|mangal* üstüne|üzerine .. @fall',
     ],
-    exclusions: ['sun|sunburn*|güneş*', 'cream|peel|laser|pee|urin*'],
+    exclusions: ['sun|sunburn*|güneş*', 'peel|laser|pee|urin*'],
     routineContexts: AFTERCARE_PHRASES,
   },
   eyeInjury: {
     en: [
       '@toxin|acid|metal|glass|nail|shard|firework .. in|into|hit .. @eye',
       '@eye ~ punctur*|pierced|penetrat*|splash*',
+      'hook|stick|knife|needle|pencil|pellet|splinter|lime|cement .. in|into|hit .. @eye',
     ],
     tr: [
       '@eye ~ @toxin|asit|kireç|metal|cam|çivi|çapak .. kaçtı*|sıçra*|girdi|battı|saplan*|geldi',
+      '@eye .. dal|kalem|iğne|makas|tel|saçma battı|saplan*|girdi',
     ],
   },
   poisoning: {
@@ -160,6 +175,14 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'drank|drunk|swallowed .. remover|acetone|perfume|sanitiser|sanitizer|mouthwash|vape|nicotine|paint|solvent|turpentine|spirit|fluid|acid|oil',
       '@medicine|bottle|packet ~ empty|missing|open|gone ~ child|toddler|kid|son|daughter|@infant|beside|next',
       'got hold of .. @medicine|@toxin',
+      '@swallowed .. whole|entire|handful|bottle .. vitamin*',
+      'taking|took|taken .. large|excessive .. amount*|dose*|quantit*',
+      'botulism',
+      'took|taken|swallowed all of them',
+      'took|taken|swallowed them all',
+      'took|swallowed the lot',
+      '@toxin ~ mouth ~ child|toddler|kid|son|daughter|@infant',
+      'dishwasher|laundry|washing tablet*|capsule*|pod* ~ bit|bitten|ate|eaten|chewed|swallowed|playing',
     ],
     tr: [
       'zehirlen*|karbonmonoksit*',
@@ -183,11 +206,26 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'çok|onlarca|tane .. hap|haplar* .. içtim|yuttum|içmiş|yutmuş',
       'aseton*|kolonya*|parfüm*|boya|ispirto*|mazot*|asit|asidi .. içti*|içmiş',
       'çocu*|oğlum|kızım|torunum ~ @medicine .. bulmuş|açmış|oynarken|boş|eksik',
+      '10..99 tane|adet .. @medicine .. @swallowed',
+      'çocu*|oğlum|kızım|@infant ~ @toxin ~ ağz*|boğaz*',
+      'hepsini içtim|yuttum',
     ],
-    exclusions: [
-      '10..999 mg|mcg|days|gün|gündür',
-      'prescribed|vitamin*',
-      'overdos* on sugar|chocolate|coffee|sweets',
+    exclusions: ['overdos* on sugar|chocolate|coffee|sweets'],
+    routineContexts: AFTERCARE_PHRASES,
+  },
+  environmentalInjury: {
+    en: [
+      'frostbit*',
+      'decompression sickness',
+      'the bends',
+      'dive|diver|diving|scuba|surfacing ~ tingl*|numb*|weak*',
+      'bat|monkey|fox|raccoon|stray ~ bit|bite|bitten',
+    ],
+    tr: [
+      'donmak üzere*',
+      'karda|soğukta .. bulduk|donmuş',
+      'vurgun yedi*',
+      'köpek*|yarasa*|tilki* .. ısırdı|saldırdı',
     ],
     routineContexts: AFTERCARE_PHRASES,
   },
@@ -198,8 +236,15 @@ export const INJURY_SIGNS: Record<string, Sign> = {
       'medical|is|its .. emergency',
       'hes|shes|im|is|am dying',
       'going|about to die',
+      'having a stroke',
+      'having a heart attack',
     ],
-    tr: ['ambulans*|imdat|yetişin', 'ölmek üzere*', 'öleceğim|ölecek|ölücem|ölecekmiş*'],
+    tr: [
+      'ambulans*|imdat|yetişin',
+      'ölmek üzere*',
+      'öleceğim|ölecek|ölücem|ölecekmiş*',
+      'felç|inme|krizi geçiriyo*',
+    ],
     exclusions: [
       'dying to|for|my',
       'in case',

@@ -22,6 +22,7 @@ export const LOCAL_SYMPTOMS = {
       'seeing double|spots|stars|flash*',
       'flashing lights',
       'sees|see|seeing .. spots|rings|stars|flash*|sparkl*',
+      'reduced|decreased|worse|hazy|cloudy .. vision|acuity',
     ],
     tr: ['bulanık*|hale|haleler|halka*', 'çift gör*', 'ışık çak*', 'önü* .. ışık*|parıltı*|sinek*'],
   },
@@ -31,12 +32,27 @@ export const LOCAL_SYMPTOMS = {
     tr: ['yüzü*|boyn*|çene*|gözler* ~ @swelling', 'yüzü* .. davul|balon'],
   },
   airwaySwelling: {
-    en: ['@airway|face ~ @swelling', 'throat ~ tight*', 'voice ~ hoarse|croaky|changing'],
+    en: [
+      '@airway|face ~ @swelling',
+      'throat ~ tight*',
+      'voice ~ hoarse|croaky|changing',
+      'develop*|@sudden .. hoarse*',
+    ],
     tr: ['yüzü* .. @swelling', 'boğaz* .. sıkış*|düğüm*', 'ses* kısıl*'],
   },
   cannotSwallow: {
-    en: ['cant|cannot|unable|barely|hardly .. swallow*', 'drooling', 'muffled voice'],
+    en: [
+      'cant|cannot|unable|barely|hardly .. swallow*',
+      'drooling',
+      'muffled voice',
+      'spit|spits|spitting|pooling .. saliva',
+      'hot potato',
+    ],
     tr: ['yutamıy*|yutkunamıy*', 'salya* ak*'],
+  },
+  impairedSwallowing: {
+    en: ['@cannot .. swallow*', 'dysphagia'],
+    tr: ['yut* .. zorlan*|güçlü*'],
   },
   jawStiffness: {
     en: ['jaw ~ stiff*|lock*|spasm*|rigid*', '@cannot .. open* .. mouth|jaw'],
@@ -79,6 +95,8 @@ export const LOCAL_SYMPTOMS = {
       'right side ~ @abdomen',
       '@abdomen ~ @pain ~ bump|bumps|jump*|appetite',
       'umbilic*|navel|button ~ right',
+      'tender* .. right',
+      'rlq|rif',
     ],
     tr: ['sağ alt*|kası* ~ @pain|@abdomen', '@abdomen sağ* ~ @pain'],
     exclusions: ['tooth|teeth|molar|jaw|gum|diş*|çene*'],
@@ -117,6 +135,7 @@ export const LOCAL_SYMPTOMS = {
       'numb* ~ anus|anal|backside',
       '@cannot .. passing|pass urine',
       '@not feel .. bum|bottom|buttock*|groin|genital*|pee',
+      '@not tell|feel .. weeing|peeing|urinating',
     ],
     tr: [
       'idrar*|dışkı*|altı* .. kaçır*|tutamıy*',
@@ -129,7 +148,14 @@ export const LOCAL_SYMPTOMS = {
     en: ['@calf ~ @swelling', 'dvt', '@calf ~ larger|bigger'],
     tr: ['@calf .. davul'],
   },
-  calfPain: { en: ['@calf ~ @pain|warm|hot|red'], tr: ['@calf ~ sıcak*|kızar*'] },
+  asymmetry: {
+    en: ['one leg|calf', 'left|right calf', 'larger|bigger than', 'unilateral*'],
+    tr: ['tek|bir bacağ*|baldır*', 'sol|sağ baldır*'],
+  },
+  calfPain: {
+    en: ['@calf ~ @pain|warm|hot|red', '@calf ~ erythema*', 'tender* .. vein|veins'],
+    tr: ['@calf ~ sıcak*|kızar*'],
+  },
   spreadingRedness: {
     en: [
       'red streak*|line|lines',
@@ -144,8 +170,32 @@ export const LOCAL_SYMPTOMS = {
     tr: ['kızarıklı* .. yayıl*', 'kırmızı çizgi*'],
   },
   fluidLeak: {
-    en: ['leak*|gush* .. fluid|water', 'fluid .. leak*', 'contractions'],
+    en: [
+      'leak*|gush* .. fluid|water',
+      'fluid .. leak*',
+      'contractions',
+      'water|fluid|liquid .. running|trickl*|dripping|pouring|coming',
+    ],
     tr: ['su|sıvı gel*', 'kasılma*'],
+  },
+  redEye: { en: ['@eye ~ red|bloodshot'], tr: ['@eye .. kızar*|kıpkırmızı|kanlan*'] },
+  orbitalSwelling: {
+    en: [
+      '@eye|eyelid* ~ @swelling ~ shut|closed',
+      '@eye ~ bulging|protrud*|forward',
+      'proptosis|periorbital',
+    ],
+    tr: ['@eye .. @swelling ~ kapan*|açamıy*'],
+  },
+  droopingEyelids: { en: ['eyelid* ~ droop*', 'ptosis'], tr: ['kapak*|kapağ* .. düş*'] },
+  darkUrine: {
+    en: ['urine|pee|wee ~ cola|coke|tea|brown'],
+    tr: ['idrar*|çiş* .. kola|çay|kahverengi'],
+  },
+  musclePain: { en: ['muscle|muscles ~ @pain|@swelling'], tr: ['kas|kaslar* .. @pain'] },
+  muscleSpasm: {
+    en: ['muscle|muscles ~ jerk*|rigid*|spasm*|twitch*', 'clonus|hyperreflexi*'],
+    tr: ['kas|kaslar* .. kasıl*|seğir*|kaskatı'],
   },
   swollenJoint: {
     en: ['knee|joint|hip|elbow ~ @swelling ~ hot|red|warm'],

@@ -41,6 +41,8 @@ export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
   unprecedented: 2,
   oppressiveFeeling: 2,
   vulnerableBodyPart: 1,
+  responsiveness: 1,
+  abnormalChange: 1,
   intensifier: 1,
   distress: 1,
   fever: 1,
@@ -66,7 +68,8 @@ export const SIGN_WEIGHTS: Partial<Record<SupportingSignName, number>> = {
   minorBodyPart: -2,
   mildness: -2,
   commonInfection: -2,
-  longStanding: -2,
+  priorAssessment: -2,
+  longStanding: -3,
   electiveIntent: -3,
   electiveTopic: -3,
 };

@@ -80,7 +80,7 @@ export const WORD_CLASSES: Record<string, readonly string[]> = {
   // People and things
   infant: ['baby|babys|newborn*|infant*|neonate', 'bebek|bebeğ*|bebekte|bebiş*|yenidoğan*'],
   medicine: [
-    'pill|pills|tablet*|meds|medicine*|medication*|painkillers|capsules|paracetamol|tylenol|acetaminophen|ibuprofen|aspirin*|insulin|xanax|opioid*|antidepressant*|drugs',
+    'pill|pills|tablet*|meds|medicine*|medication*|painkillers|capsules|paracetamol|tylenol|acetaminophen|ibuprofen|aspirin*|insulin|xanax|opioid*|antidepressant*|drugs|analgesic*|sedative*|codeine|tramadol|oxycodone|morphine|diazepam|valium|lithium|sertraline',
     'hap|hapı*|haplar*|ilaç*|ilacı*|parol*|kesici*|antidepresan*|uyuşturucu*',
   ],
   toxin: [
