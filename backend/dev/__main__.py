@@ -26,6 +26,13 @@ async def prepare_database(settings: Settings) -> None:
     await runtime.close()
 
 
+async def serve_app(settings: Settings, host: str, port: int) -> None:
+    gateways = create_dev_gateways(settings)
+    # The port opens after training, so that a first match cannot time out on a slow machine.
+    await gateways.matcher.wait_until_ready()
+    await create_server(create_dev_app(settings, gateways), host, port).serve()
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true")
@@ -41,9 +48,8 @@ def main() -> None:
     asyncio.run(prepare_database(settings))
     logging.basicConfig(format="%(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
-    app = create_dev_app(settings, create_dev_gateways(settings))
     host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
-    create_server(app, host, port).run()
+    asyncio.run(serve_app(settings, host, port))
 
 
 main()

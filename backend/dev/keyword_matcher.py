@@ -19,6 +19,9 @@ class KeywordMatcher:
     def start(self) -> None:
         return None
 
+    async def wait_until_ready(self) -> None:
+        return None
+
     async def close(self) -> None:
         return None
 

@@ -28,6 +28,8 @@ def match(classifier_server, patient):
     client = classifier_server.create_client(patient.token)
 
     def post_match(complaint):
+        # Training on a slow machine can exceed the endpoint's timeout.
+        classifier_server.run(classifier_server.runtime.gateways.matcher.wait_until_ready())
         return client.post("/match", json={"text": complaint}).raise_for_status().json()
 
     return post_match

@@ -29,6 +29,9 @@ class Matcher(Protocol):
     def start(self) -> None:
         """Starts slow set-up in the background, with no timeout, ahead of the first `match`."""
 
+    async def wait_until_ready(self) -> None:
+        """Returns once `match` can answer without waiting for set-up."""
+
     async def close(self) -> None:
         """Cancels background work and waits until it has stopped."""
 
@@ -51,15 +54,21 @@ class ClassifierMatcher:
     def start(self) -> None:
         self._create_task(self._ensure_training())
 
+    async def wait_until_ready(self) -> None:
+        await self._get_classifier()
+
     async def close(self) -> None:
         for task in self._tasks:
             task.cancel()
         await asyncio.gather(*self._tasks, return_exceptions=True)
 
     async def match(self, text: str) -> list[AreaMatch]:
-        # Concurrent callers share one training run, which outlives a caller's timeout.
-        classifier = await asyncio.shield(await self._ensure_training())
+        classifier = await self._get_classifier()
         return await asyncio.to_thread(classifier.classify, text)
+
+    async def _get_classifier(self) -> "AreaClassifier":
+        # Concurrent callers share one training run, which outlives a caller's timeout.
+        return await asyncio.shield(await self._ensure_training())
 
     async def _ensure_training(self) -> "asyncio.Task[AreaClassifier]":
         """Returns the training run for the current rows, and starts it if there is none."""

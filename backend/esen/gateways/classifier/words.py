@@ -2,9 +2,10 @@
 
 import re
 import tomllib
-import unicodedata
 from dataclasses import dataclass
 from importlib.resources import files
+
+from esen.text import fold_text
 
 # Combining marks belong to a word: some keyboards type "ş" as "s" and U+0327.
 WORD_PATTERN = re.compile(r"(?:[^\W_]|[\u0300-\u036f])+")
@@ -16,12 +17,6 @@ CONSONANT_DEVOICING = str.maketrans("bdg", "ptk")
 UNSPECIFIC_WEIGHT = 0.6
 RULED_OUT_WEIGHT = 0.25
 RULED_OUT_WORD_COUNT = 3
-
-
-def fold_text(text: str) -> str:
-    """Removes case and diacritics, and maps Turkish İ, I and ı to i."""
-    decomposed = unicodedata.normalize("NFKD", text.replace("ı", "i")).casefold()
-    return "".join(letter for letter in decomposed if not unicodedata.combining(letter))
 
 
 def _load_word_lists() -> dict[str, frozenset[str]]:
