@@ -10,17 +10,21 @@ import type { AudioRecording, LocalFile, RecordingStatus } from '@/types/media';
 const MIN_DURATION_SEC = 1;
 const LEVEL_COUNT = 28;
 
-export interface RecordingProgress {
-  durationSec: number;
+export interface RecordingProgress extends Omit<RecordingStatus, 'level'> {
   /** Recent input levels from 0 to 1, oldest first. */
   levels: number[];
 }
 
-const INITIAL_PROGRESS = { durationSec: 0, levels: Array<number>(LEVEL_COUNT).fill(0) };
+const INITIAL_PROGRESS = {
+  durationSec: 0,
+  hasEnded: false,
+  levels: Array<number>(LEVEL_COUNT).fill(0),
+};
 
 function advanceProgress(progress: RecordingProgress | undefined, status: RecordingStatus) {
-  if (!progress || progress.durationSec >= MAX_VOICE_DURATION_SEC) return progress;
-  return { durationSec: status.durationSec, levels: [...progress.levels.slice(1), status.level] };
+  if (!progress || progress.hasEnded) return progress;
+  const { level, ...rest } = status;
+  return { ...rest, levels: [...progress.levels.slice(1), level] };
 }
 
 /** `progress` is defined while a recording is open. Unmounting discards it. */

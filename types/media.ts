@@ -30,6 +30,8 @@ export interface RecordingStatus {
   durationSec: number;
   /** Input level, from 0 to 1. */
   level: number;
+  /** True once capture has ended by itself. The audio up to that point is kept. */
+  hasEnded: boolean;
 }
 
 export interface AudioRecording {
@@ -39,7 +41,7 @@ export interface AudioRecording {
 }
 
 export interface AudioRecorder extends PermissionRequester {
-  /** Capture ends at `maxDurationSec`; the caller still calls `stop` or `cancel`. */
+  /** Capture ends at `maxDurationSec` or in the background; still call `stop` or `cancel`. */
   startRecording(options: {
     maxDurationSec: number;
     onStatus: (status: RecordingStatus) => void;

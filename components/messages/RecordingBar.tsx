@@ -18,9 +18,10 @@ interface RecordingBarProps {
 export function RecordingBar({ progress, onCancel, onSend }: RecordingBarProps) {
   const { t } = useTranslation('messages');
   const styles = useStyles();
-  const hasEnded = progress.durationSec >= MAX_VOICE_DURATION_SEC;
-  const duration = formatDuration(progress.durationSec);
-  const state = t(hasEnded ? 'voice.limitReached' : 'voice.recording');
+  const { durationSec, hasEnded } = progress;
+  const duration = formatDuration(durationSec);
+  const endKey = durationSec < MAX_VOICE_DURATION_SEC ? 'voice.stopped' : 'voice.limitReached';
+  const state = t(hasEnded ? endKey : 'voice.recording');
   return (
     <Row gap="sm">
       <IconButton icon="trash-outline" color="error" label={t('voice.cancel')} onPress={onCancel} />

@@ -43,10 +43,11 @@ export function simulateRecorder(store: DeviceStateStore, fileSystem: FileSystem
           maxDurationSec,
           store.getState().recordingDurationSec ?? (Date.now() - startedAt) / 1000,
         );
-      const timer = setInterval(
-        () => onStatus({ durationSec: getDurationSec(), level: Math.abs(Math.sin(Date.now())) }),
-        STATUS_INTERVAL_MS,
-      );
+      const timer = setInterval(() => {
+        const durationSec = getDurationSec();
+        const level = Math.abs(Math.sin(Date.now()));
+        onStatus({ durationSec, level, hasEnded: durationSec === maxDurationSec });
+      }, STATUS_INTERVAL_MS);
       return {
         async stop() {
           clearInterval(timer);

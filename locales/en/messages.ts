@@ -42,6 +42,7 @@ export const messages = {
     recording: 'Recording',
     cancel: 'Discard recording',
     send: 'Send voice message',
+    stopped: 'Recording stopped',
     limitReached: '2-minute limit reached',
     tooShort: 'That recording was too short to send.',
     recordingFailed: 'The microphone isn’t available. Please try again.',

@@ -54,6 +54,7 @@ export const messages: Translation<typeof english> = {
     recording: 'Kaydediliyor',
     cancel: 'Kaydı sil',
     send: 'Sesli mesajı gönder',
+    stopped: 'Kayıt durdu',
     limitReached: '2 dakikalık süre doldu',
     tooShort: 'Kayıt çok kısa olduğu için gönderilmedi.',
     recordingFailed: 'Mikrofon şu anda kullanılamıyor. Lütfen yeniden deneyin.',

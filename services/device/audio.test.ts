@@ -1,17 +1,26 @@
 import { AudioModule } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 import { audioPlayer } from './audioPlayer';
 import { audioRecorder } from './audioRecorder';
 
-const mockRecorder = { prepare: jest.fn(), record: jest.fn(), getStatus: jest.fn(), options: {} };
+const mockRecorder = {
+  prepare: jest.fn(),
+  stop: jest.fn(),
+  record: jest.fn(),
+  getStatus: jest.fn(),
+  options: {},
+};
 const mockPlayerListeners: ((status: object) => void)[] = [];
 
+jest.mock('expo-keep-awake');
 jest.mock('expo-audio/build/AudioModule', () => {
   class AudioRecorder {
     uri = 'file:///mock/cache/Audio/recording.m4a';
     record = mockRecorder.record;
     getStatus = mockRecorder.getStatus;
-    stop = jest.fn();
+    stop = mockRecorder.stop;
     release = jest.fn();
     constructor(options: object) {
       mockRecorder.options = options;
@@ -40,7 +49,14 @@ function reportDuration(durationMillis: number) {
 const startRecording = (onStatus = jest.fn()) =>
   audioRecorder.startRecording({ maxDurationSec: 120, onStatus });
 
-beforeEach(() => jest.useFakeTimers());
+function enterBackground() {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background');
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
 afterEach(() => jest.useRealTimers());
 
 test('records mono AAC up to the maximum duration', async () => {
@@ -57,7 +73,7 @@ test('reports the duration and the input level', async () => {
   const onStatus = jest.fn();
   await startRecording(onStatus);
   reportDuration(30_000);
-  expect(onStatus).toHaveBeenCalledWith({ durationSec: 30, level: 0.5 });
+  expect(onStatus).toHaveBeenCalledWith({ durationSec: 30, level: 0.5, hasEnded: false });
 });
 
 test('keeps the duration after the native recorder stops at the maximum', async () => {
@@ -65,6 +81,32 @@ test('keeps the duration after the native recorder stops at the maximum', async 
   reportDuration(119_950);
   reportDuration(0);
   expect(await recording.stop()).toMatchObject({ mime: 'audio/mp4', durationSec: 120 });
+});
+
+test('ends capture when the app enters the background', async () => {
+  const onStatus = jest.fn();
+  await startRecording(onStatus);
+  reportDuration(30_000);
+  enterBackground();
+  expect(mockRecorder.stop).toHaveBeenCalled();
+  expect(onStatus).toHaveBeenLastCalledWith({ durationSec: 30, level: 0, hasEnded: true });
+});
+
+test('keeps the audio that was captured before the background', async () => {
+  const recording = await startRecording();
+  reportDuration(30_000);
+  enterBackground();
+  expect(await recording.stop()).toMatchObject({ durationSec: 30 });
+  expect(mockRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the screen on until capture ends', async () => {
+  await startRecording();
+  reportDuration(119_000);
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  reportDuration(120_000);
+  expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
 test('reports the end of playback', async () => {

@@ -1,8 +1,10 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { AudioPlayer, PlaybackStatus } from '@/types/media';
 
 const STATUS_INTERVAL_MS = 100;
+const KEEP_AWAKE_TAG = 'audioPlayer';
 
 function getPlaybackState(status: AudioStatus): PlaybackStatus['state'] {
   if (status.error) return 'failed';
@@ -18,14 +20,25 @@ export const audioPlayer: AudioPlayer = {
     const subscription = player.addListener('playbackStatusUpdate', (status) =>
       onStatus({ state: getPlaybackState(status), positionSec: status.currentTime }),
     );
-    player.play();
+
+    function play(): void {
+      player.play();
+      // Playback pauses when the screen locks.
+      void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    }
+    function pause(): void {
+      player.pause();
+      void deactivateKeepAwake(KEEP_AWAKE_TAG);
+    }
+
+    play();
     return {
-      pause: () => player.pause(),
-      resume: () => player.play(),
+      pause,
+      resume: play,
       seekTo: (positionSec) => player.seekTo(positionSec),
       release() {
         subscription.remove();
-        player.pause();
+        pause();
         player.remove();
         player.release();
       },

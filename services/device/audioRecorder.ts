@@ -1,6 +1,7 @@
 import * as Audio from 'expo-audio';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState, Platform } from 'react-native';
 
 import type { AudioRecorder } from '@/types/media';
 
@@ -9,6 +10,7 @@ import { createPermissionRequester } from './permissions';
 
 const STATUS_INTERVAL_MS = 100;
 const SILENCE_DB = -60;
+const KEEP_AWAKE_TAG = 'audioRecorder';
 
 /** Mono AAC in an m4a container; two minutes occupy about 1 MB. */
 const RECORDING_OPTIONS: Audio.RecordingOptions = {
@@ -51,7 +53,11 @@ export const audioRecorder: AudioRecorder = {
   async startRecording({ maxDurationSec, onStatus }) {
     const recorder = await createRecorder();
     let durationSec = 0;
+    let recordedFile: Promise<File> | undefined;
     recorder.record({ forDuration: maxDurationSec });
+    // The screen timeout is usually shorter than `maxDurationSec`, and a locked screen ends capture.
+    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+
     const timer = setInterval(() => {
       const { durationMillis, metering = SILENCE_DB } = recorder.getStatus();
       // The native duration returns to zero when capture ends at the maximum.
@@ -59,19 +65,35 @@ export const audioRecorder: AudioRecorder = {
       durationSec = hasReachedMaximum
         ? maxDurationSec
         : Math.min(maxDurationSec, Math.max(durationSec, durationMillis / 1000));
-      onStatus({ durationSec, level: Math.min(1, Math.max(0, 1 - metering / SILENCE_DB)) });
+      if (durationSec === maxDurationSec) return endCaptureAndReport();
+      const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DB));
+      onStatus({ durationSec, level, hasEnded: false });
     }, STATUS_INTERVAL_MS);
+
+    // The module would reopen the microphone on foreground, without `forDuration` on iOS.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') endCaptureAndReport();
+    });
+
+    function endCapture(): Promise<File> {
+      clearInterval(timer);
+      subscription.remove();
+      void deactivateKeepAwake(KEEP_AWAKE_TAG);
+      return (recordedFile ??= stopRecorder(recorder));
+    }
+
+    function endCaptureAndReport(): void {
+      // `stop` or `cancel` awaits the same promise, and rejects with its error.
+      endCapture().catch(() => undefined);
+      onStatus({ durationSec, level: 0, hasEnded: true });
+    }
 
     return {
       async stop() {
-        clearInterval(timer);
-        const { uri, size } = await stopRecorder(recorder);
+        const { uri, size } = await endCapture();
         return { uri, name: 'voice.m4a', mime: 'audio/mp4', sizeBytes: size, durationSec };
       },
-      async cancel() {
-        clearInterval(timer);
-        deleteIfExists(await stopRecorder(recorder));
-      },
+      cancel: async () => deleteIfExists(await endCapture()),
     };
   },
 };
