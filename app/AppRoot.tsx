@@ -15,6 +15,7 @@ import { useAppFonts } from '@/hooks/useAppFonts';
 import { useConnectivitySync } from '@/hooks/useConnectivitySync';
 import { useLanguageSync } from '@/hooks/useLanguage';
 import { useSessionExpiryNotice } from '@/hooks/useSession';
+import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import type { DeviceServices } from '@/types/device';
 
 import { AccountOverlays, AccountScope } from './AccountScope';
@@ -54,6 +55,7 @@ function AppContent({ apiUrl, children }: Omit<AppRootProps, 'deviceServices'>) 
   useLanguageSync();
   useConnectivitySync();
   useSessionExpiryNotice();
+  useTimeZoneReload();
 
   return (
     <SessionProvider apiUrl={apiUrl}>
