@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useSessionActions } from '@/context/sessionStore';
 import { showToast } from '@/context/toast';
+import { fetchOwnEventIds } from '@/services/calendarEvents';
+import { deleteAccount } from '@/types/generated';
 import {
-  deleteAccountMutation,
   grantConsentMutation,
   updateMeMutation,
 } from '@/types/generated/@tanstack/react-query.gen';
 
-import { useSetCurrentUser } from './useSession';
+import { useCalendarContext } from './useCalendarEvents';
+import { useCurrentUser, useSetCurrentUser } from './useSession';
 
 export function useUpdateProfile() {
   return useMutation({
@@ -27,8 +29,17 @@ export function useGrantConsent() {
 export function useDeleteAccount() {
   const { t } = useTranslation('account');
   const { endSession } = useSessionActions();
+  const isPatient = useCurrentUser().role === 'patient';
+  const loadCalendarContext = useCalendarContext();
   return useMutation({
-    ...deleteAccountMutation(),
+    async mutationFn() {
+      const context = await loadCalendarContext();
+      // Only the server knows the event ids, and it deletes them with the account.
+      const eventIds = isPatient ? await fetchOwnEventIds(context) : [];
+      await deleteAccount();
+      // The account is gone, so a calendar failure must not keep its session open.
+      await Promise.allSettled(eventIds.map((eventId) => context.calendar.deleteEvent(eventId)));
+    },
     async onSuccess() {
       await endSession();
       showToast(t('deletion.done'), { tone: 'success' });

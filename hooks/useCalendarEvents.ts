@@ -18,7 +18,7 @@ import { useRealtimeEvent } from './useRealtimeEvent';
 /** The user can change the calendar, or its permission, while the app is in the background. */
 const deviceQueryOptions = { staleTime: 0, meta: { persist: false } };
 
-function useCalendarContext(): () => Promise<CalendarContext> {
+export function useCalendarContext(): () => Promise<CalendarContext> {
   const { t } = useTranslation('appointments');
   const { calendar } = useDeviceServices();
   const storage = useEncryptedStorage();

@@ -1,8 +1,10 @@
 import type { CalendarEvent, DeviceCalendar } from '@/types/device';
 import {
+  type AppointmentSegment,
   type AppointmentView,
   getAppointment,
   linkCalendarEvent,
+  listAppointments,
   listOutdatedCalendarEvents,
   unlinkCalendarEvent,
 } from '@/types/generated';
@@ -76,4 +78,32 @@ export async function reconcileEvents(context: CalendarContext): Promise<number>
     }
   }
   return data.items.length;
+}
+
+async function fetchAllAppointments(segment: AppointmentSegment): Promise<AppointmentView[]> {
+  const appointments: AppointmentView[] = [];
+  let cursor: string | null = null;
+  do {
+    const page = await fetchAppointmentPage(segment, cursor);
+    appointments.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  return appointments;
+}
+
+async function fetchAppointmentPage(segment: AppointmentSegment, cursor: string | null) {
+  return (await listAppointments({ query: { segment, cursor, limit: 100 } })).data;
+}
+
+/** The ids of the events that this installation wrote. Empty without calendar access. */
+export async function fetchOwnEventIds(context: CalendarContext): Promise<string[]> {
+  if ((await context.calendar.getPermission()) !== 'granted') return [];
+  const segments = await Promise.all([
+    fetchAllAppointments('upcoming'),
+    fetchAllAppointments('past'),
+  ]);
+  return segments
+    .flat()
+    .filter(({ calendarInstallationId }) => calendarInstallationId === context.installationId)
+    .flatMap(({ calendarEventId }) => calendarEventId ?? []);
 }

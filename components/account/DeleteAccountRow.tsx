@@ -36,7 +36,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       confirmDisabled={!isAcknowledged}
       loading={deleteAccount.isPending}
       error={deleteAccount.error}
-      onConfirm={() => deleteAccount.mutate({})}
+      onConfirm={() => deleteAccount.mutate()}
       onClose={onClose}
     >
       <Checkbox
