@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { NotificationScheduler } from './localNotifications';
+import type { ExactAlarms, NotificationScheduler } from './localNotifications';
 import type { AudioPlayer, AudioRecorder, LocalFile, MediaPicker } from './media';
 import type { PermissionRequester } from './permissions';
 
@@ -148,6 +148,7 @@ export interface DeviceServices {
   calendar: DeviceCalendar;
   links: ExternalLinks;
   notificationScheduler: NotificationScheduler;
+  exactAlarms: ExactAlarms;
   audioRecorder: AudioRecorder;
   audioPlayer: AudioPlayer;
   /** Null in a build that has no Google Maps key. */

@@ -10,8 +10,7 @@ export interface LocalNotification {
 }
 
 export type ReminderTrigger =
-  | { type: 'daily'; hour: number; minute: number }
-  | { type: 'date'; timestamp: number };
+  { type: 'daily'; hour: number; minute: number } | { type: 'date'; timestamp: number };
 
 export interface Reminder extends LocalNotification {
   id: string;
@@ -48,4 +47,11 @@ export interface NotificationScheduler extends PermissionRequester {
    * tick as the first. A listener ignores `data` that it does not recognise.
    */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
+}
+
+/** Android's "Alarms & reminders" setting, without which the system may deliver a reminder late. */
+export interface ExactAlarms {
+  isPermissionRequired(): boolean;
+  /** Opens the setting and resolves when the user returns. No Expo module can read it otherwise. */
+  requestPermission: PermissionRequester['requestPermission'];
 }

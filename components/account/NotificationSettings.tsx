@@ -1,13 +1,15 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, SwitchRow } from '@/components/ui';
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useExactAlarms } from '@/hooks/useExactAlarms';
 import { useCurrentUser } from '@/hooks/useSession';
 
 export function NotificationSettings() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'device']);
+  const exactAlarms = useExactAlarms();
   const { role, medicationRemindersEnabled } = useCurrentUser();
   const isPatient = role === 'patient';
   return (
@@ -33,6 +35,15 @@ export function NotificationSettings() {
           tone="rose"
           title={t('notifications.drugNames')}
           description={t('notifications.drugNamesDetail')}
+        />
+      )}
+      {isPatient && medicationRemindersEnabled && exactAlarms.isRequired && (
+        <ListRow
+          icon="timer-outline"
+          tone="warning"
+          title={t('device:exactAlarms.setting')}
+          description={t('device:exactAlarms.settingDetail')}
+          onPress={exactAlarms.openSetting}
         />
       )}
     </ListGroup>

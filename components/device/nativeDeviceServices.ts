@@ -6,6 +6,7 @@ import { audioPlayer } from '@/services/device/audioPlayer';
 import { audioRecorder } from '@/services/device/audioRecorder';
 import { calendar } from '@/services/device/calendar';
 import { cipher } from '@/services/device/cipher';
+import { exactAlarms } from '@/services/device/exactAlarms';
 import { fileSystem } from '@/services/device/fileSystem';
 import { fileViewer } from '@/services/device/fileViewer';
 import { keyValueStorage } from '@/services/device/keyValueStorage';
@@ -36,6 +37,7 @@ export const nativeDeviceServices: DeviceServices = {
   calendar,
   links,
   notificationScheduler,
+  exactAlarms,
   audioRecorder,
   audioPlayer,
   // Mounting a Google map without a key crashes the app.

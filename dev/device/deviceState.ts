@@ -7,7 +7,8 @@ export const DEVICE_STATE_KEY = 'simulatedDevice';
 /** The window event whose `detail` the browser preview delivers as a notification response. */
 export const NOTIFICATION_RESPONSE_EVENT = 'notificationResponse';
 
-export type PermissionName = 'calendar' | 'camera' | 'location' | 'microphone' | 'notifications';
+export type PermissionName =
+  'calendar' | 'camera' | 'exactAlarms' | 'location' | 'microphone' | 'notifications';
 
 export interface StoredCalendarEvent {
   id: string;
@@ -21,6 +22,8 @@ export interface StoredCalendarEvent {
 export interface DeviceState {
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   coordinates: Coordinates;
+  /** True simulates Android 14 or later. */
+  isExactAlarmPermissionRequired: boolean;
   /** Replaces the elapsed time as the duration of a recording. */
   recordingDurationSec: number | null;
   calendarEvents: StoredCalendarEvent[];
@@ -38,6 +41,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   permissions: {},
   // Kadıköy, İstanbul.
   coordinates: { latitude: 40.99, longitude: 29.03 },
+  isExactAlarmPermissionRequired: false,
   recordingDurationSec: null,
   calendarEvents: [],
   reminders: [],

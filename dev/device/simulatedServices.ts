@@ -37,7 +37,10 @@ function simulateLocation(store: DeviceStateStore): LocationProvider {
   };
 }
 
-export function simulateCalendar(store: DeviceStateStore, createUuid: () => string): DeviceCalendar {
+export function simulateCalendar(
+  store: DeviceStateStore,
+  createUuid: () => string,
+): DeviceCalendar {
   function getEvents(): StoredCalendarEvent[] {
     const { permissions, calendarEvents } = store.getState();
     if (permissions.calendar !== 'granted') throw new Error('Calendar permission is not granted');
@@ -98,12 +101,19 @@ export function simulateServices(
   store: DeviceStateStore,
   createUuid: () => string,
   subscribeToResponses: NotificationScheduler['subscribeToResponses'],
-): Pick<DeviceServices, 'calendar' | 'links' | 'location' | 'notificationScheduler'> {
+): Pick<
+  DeviceServices,
+  'calendar' | 'exactAlarms' | 'links' | 'location' | 'notificationScheduler'
+> {
   const recordLink = async (link: string): Promise<void> =>
     store.setState({ openedLinks: [...store.getState().openedLinks, link] });
   return {
     calendar: simulateCalendar(store, createUuid),
     notificationScheduler: simulateScheduler(store, subscribeToResponses),
+    exactAlarms: {
+      isPermissionRequired: () => store.getState().isExactAlarmPermissionRequired,
+      requestPermission: simulatePermission(store, 'exactAlarms').requestPermission,
+    },
     links: {
       openDirections: ({ latitude, longitude }) => recordLink(`geo:${latitude},${longitude}`),
       openDialler: (phoneNumber) => recordLink(`tel:${phoneNumber}`),

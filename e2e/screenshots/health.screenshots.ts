@@ -39,6 +39,19 @@ captureScreens('health', {
     await getButton(page, t('detail.delete')).click();
   },
 
+  async 'exact-alarms'({ page, getT, capture }) {
+    const t = getT('device');
+    await openHealth(page, await signInAs('patient@esen.test'));
+    await setDeviceState(page, { isExactAlarmPermissionRequired: true });
+    await page.reload();
+    await page.waitForFunction(() => window.preview?.isSignedIn);
+    await navigateTo(page, 'PatientTabs', { screen: 'Health' });
+    await page.getByText(t('exactAlarms.missingMessage')).scrollIntoViewIfNeeded();
+    await capture('exact-alarm-notice');
+    await navigateTo(page, 'Account');
+    await page.getByText(t('exactAlarms.settingDetail')).scrollIntoViewIfNeeded();
+  },
+
   async 'water-amount-invalid'({ page, getT, capture }) {
     const t = getT('health');
     await openHealth(page, await createPatient());

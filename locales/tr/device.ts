@@ -8,4 +8,10 @@ export const device: Translation<typeof english> = {
   skipped: 'Atla',
   remindersChannel: 'Hatırlatıcılar',
   updatesChannel: 'Teklifler, randevular ve mesajlar',
+  exactAlarms: {
+    missingTitle: 'Hatırlatıcılar gecikebilir',
+    missingMessage: 'Tam saatinde gelmeleri için Esen’e “Alarmlar ve hatırlatıcılar” iznini verin.',
+    setting: 'Alarmlar ve hatırlatıcılar',
+    settingDetail: 'Hatırlatıcıların gecikmemesi için açık tutun',
+  },
 };

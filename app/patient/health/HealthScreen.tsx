@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DrugNameOffer } from '@/components/health/DrugNameOffer';
+import { ExactAlarmNotice } from '@/components/health/ExactAlarmNotice';
 import { MedicationCard } from '@/components/health/MedicationCard';
 import { RejectedRecordsNotice, WriteFailureNotice } from '@/components/health/SyncNotices';
 import { WaterCard } from '@/components/health/WaterCard';
@@ -75,6 +76,7 @@ function HealthContent(): ReactElement {
           onPress: openEditor,
         }}
       />
+      {medications.some(({ active }) => active) && <ExactAlarmNotice />}
       {medications.map((medication) => (
         <MedicationCard
           key={medication.id}
