@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 /** Centres the browser preview at phone width on a wide window. */
 export function PhoneFrame({ children }: { children: ReactNode }) {
+  if (Platform.OS !== 'web') return children;
   return (
     <View style={styles.window}>
       <View style={styles.phone}>{children}</View>

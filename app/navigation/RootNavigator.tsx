@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSessionStage } from '@/hooks/useSession';
@@ -18,6 +18,8 @@ export function RootNavigator() {
         headerShown: false,
         cardStyle: styles.card,
         animation: isMotionReduced ? 'none' : undefined,
+        // By default, the stack turns the back swipe off together with its animation.
+        gestureEnabled: Platform.OS === 'ios',
       }}
     >
       {screens.map(([name, component]) => (

@@ -1,4 +1,10 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -70,13 +76,18 @@ function SheetPanel({
     return registerOpenSheet();
   }, [progress]);
 
+  // Typing must not go to a field behind the sheet. This runs before the sheet's own autofocus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // The latest subscriber gets the press, so subscribing once keeps stacked sheets in order.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <KeyboardAvoidingView

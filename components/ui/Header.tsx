@@ -31,7 +31,7 @@ export function LargeHeader({
               {eyebrow}
             </Text>
           ) : null}
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
         </Stack>
