@@ -1,0 +1,50 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+import { renderScreen } from '@/tests/render';
+import { client } from '@/types/generated/client.gen';
+
+import { EmailScreen } from './EmailScreen';
+import './routes';
+
+/** An unresponsive server: the request fails as axios fails it, after its configured timeout. */
+const adapter = jest.fn(
+  ({ timeout }: InternalAxiosRequestConfig) =>
+    new Promise<never>((_resolve, reject) => {
+      setTimeout(reject, timeout, new AxiosError('timeout', AxiosError.ECONNABORTED));
+    }),
+);
+
+const advanceTime = (elapsedMs: number) => act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+
+beforeEach(() => {
+  adapter.mockClear();
+  jest.useFakeTimers();
+  client.setConfig({ adapter });
+  renderScreen(EmailScreen, undefined, { user: null });
+  fireEvent.changeText(screen.getByLabelText('Email'), 'elif@example.com');
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+});
+afterEach(() => jest.useRealTimers());
+
+test('shows a spinner until the timeout', async () => {
+  await advanceTime(9900);
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeBusy();
+});
+
+test('shows an error after 10 seconds', async () => {
+  await advanceTime(10_100);
+
+  expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
+});
+
+test('the retry button sends the same address again', async () => {
+  await advanceTime(10_100);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await advanceTime(0);
+
+  const expectedBody = JSON.stringify({ email: 'elif@example.com' });
+  expect(adapter.mock.calls.map(([{ data }]) => data)).toEqual([expectedBody, expectedBody]);
+});
