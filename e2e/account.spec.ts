@@ -95,6 +95,6 @@ test('deleting the account returns to Welcome', async ({ page }) => {
   await page.getByRole('checkbox').click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(page.getByText('Account deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sign in with email' })).toBeVisible();
 });

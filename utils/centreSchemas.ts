@@ -10,7 +10,7 @@ import { formatAmount, parsePrice } from './money';
 import { countCodePoints } from './text';
 
 export const PRICING_KINDS = ['range', 'free', 'onRequest'] as const;
-export const CURRENCIES = ['TRY', 'EUR', 'USD'] as const satisfies Currency[];
+const CURRENCIES = ['TRY', 'EUR', 'USD'] as const satisfies Currency[];
 /** The server stores ten digits before the decimal separator. */
 const PRICE_LIMIT = 1e10;
 

@@ -1,6 +1,10 @@
 type Currency = 'TRY' | 'EUR' | 'USD';
 
 const CURRENCY_SYMBOLS: Record<Currency, string> = { TRY: '₺', EUR: '€', USD: '$' };
+export const CURRENCY_OPTIONS = (['TRY', 'EUR', 'USD'] as const).map((value) => ({
+  value,
+  label: `${CURRENCY_SYMBOLS[value]} ${value}`,
+}));
 const CURRENCY_MARK = '(?:[₺€$]|tl|try|eur|euro|usd)';
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK}\\s*|\\s*${CURRENCY_MARK}$`, 'gi');
 const UNGROUPED_AMOUNT = /^(\d+)(?:[.,](\d{1,2}))?$/;

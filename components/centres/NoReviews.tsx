@@ -8,7 +8,6 @@ export function NoReviews({ compact }: { compact?: boolean }) {
     <EmptyState
       compact={compact}
       icon="star-outline"
-      tone="warning"
       title={t('common:noReviews')}
       message={t('reviews.emptyMessage')}
     />

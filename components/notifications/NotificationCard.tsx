@@ -32,10 +32,10 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         .join(', ')}
       onPress={onPress}
     >
-      <Row>
+      <Row align="flex-start">
         <NotificationIcon kind={kind} />
         <Stack fill gap="xxs">
-          <Row gap="sm">
+          <Row gap="sm" align="baseline">
             <Text variant="cardTitle" color={isUnread ? 'text' : 'secondary'} style={styles.title}>
               {title}
             </Text>

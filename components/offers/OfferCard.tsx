@@ -45,17 +45,19 @@ export function OfferCard({ offer, areaId, onAccept }: OfferCardProps) {
         <Row>
           <Avatar name={centre.name} />
           <Stack fill gap="xxs">
-            <Text variant="cardTitle">{centre.name}</Text>
+            <Row wrap gap="xs">
+              <Text variant="cardTitle" style={styles.name}>
+                {centre.name}
+              </Text>
+              {offer.status !== 'active' && <OfferStatusBadge status={offer.status} />}
+              {offer.isLowest && <Badge tone="success" label={t('lowest')} />}
+              {offer.isTopRated && <Badge tone="warning" label={t('topRated')} />}
+            </Row>
             <RatingSummary
               rating={centre.ratingAvg}
               reviewCount={centre.reviewCount}
               detail={distanceKm === null ? centre.city : formatDistance(distanceKm)}
             />
-          </Stack>
-          <Stack gap="xs" align="flex-end">
-            {offer.status !== 'active' && <OfferStatusBadge status={offer.status} />}
-            {offer.isLowest && <Badge tone="success" label={t('lowest')} />}
-            {offer.isTopRated && <Badge tone="warning" label={t('topRated')} />}
           </Stack>
         </Row>
         <OfferTerms offer={offer} areaId={areaId}>
@@ -83,4 +85,5 @@ export function OfferCard({ offer, areaId, onAccept }: OfferCardProps) {
 
 const useStyles = createStyleHook(() => ({
   content: { gap: spacing.md },
+  name: { flexGrow: 1 },
 }));

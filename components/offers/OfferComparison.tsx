@@ -10,7 +10,6 @@ import Animated, {
 
 import { Avatar, Button, Card, Icon, Row, Text } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
-import { maxFontScales } from '@/constants/typography';
 import { createStyleHook } from '@/context/theme';
 import { useArea, useLocalizedName } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -18,9 +17,8 @@ import { formatDayMonth } from '@/utils/dates';
 import { formatPriceRange } from '@/utils/money';
 import type { RankedOffer } from '@/utils/offers';
 
-// Three offers fit a 390-point screen at the default text size.
-const LABEL_WIDTH = 100;
-const MIN_COLUMN_WIDTH = 82;
+// Three offers fit a 360-point screen at the default text size.
+const MIN_COLUMN_WIDTH = 96;
 
 interface OfferComparisonProps {
   offers: RankedOffer[];
@@ -28,19 +26,20 @@ interface OfferComparisonProps {
   onAccept: (offer: RankedOffer) => void;
 }
 
-/** Offers as columns and the area's inclusions as rows. The labels stay put while it scrolls. */
+/** Offers as columns, and a row for each inclusion that at least one of them lists. */
 export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonProps) {
   const { t } = useTranslation(['offers', 'common']);
   const language = useLanguage();
   const styles = useStyles();
   const getName = useLocalizedName();
-  const inclusions = useArea(areaId)?.inclusions ?? [];
+  const inclusions = (useArea(areaId)?.inclusions ?? []).filter(({ id }) =>
+    offers.some((offer) => offer.inclusionIds.includes(id)),
+  );
   const scrollX = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const { fontScale } = useWindowDimensions();
-  const labelWidth = LABEL_WIDTH * Math.min(fontScale, maxFontScales.largeText);
-  const width = labelWidth + offers.length * MIN_COLUMN_WIDTH * fontScale;
-  const rowProps = { offers, scrollX, labelWidth };
+  const width = offers.length * MIN_COLUMN_WIDTH * fontScale + 2 * spacing.md;
+  const rowProps = { offers, scrollX };
 
   return (
     <Card padded={false}>
@@ -52,20 +51,20 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
         contentContainerStyle={styles.scrollContent}
       >
         <View role="table" aria-label={t('table.label')} style={[styles.table, { width }]}>
-          <TableRow {...rowProps} isTopAligned>
+          <TableRow {...rowProps}>
             {({ centre }) => (
               <>
                 <Avatar name={centre.name} size={36} />
-                <Text variant="badge" align="center" numberOfLines={3}>
+                <Text variant="metadataStrong" numberOfLines={3}>
                   {centre.name}
                 </Text>
               </>
             )}
           </TableRow>
-          <TableRow {...rowProps} label={t('table.price')} isTopAligned>
+          <TableRow {...rowProps} label={t('table.price')}>
             {({ priceMin, priceMax, currency, isLowest }) => (
               <>
-                <Text variant="metadataStrong" align="center">
+                <Text variant="metadataStrong">
                   {formatPriceRange(priceMin, priceMax, currency, language)}
                 </Text>
                 {isLowest && (
@@ -90,7 +89,7 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
             {({ centre: { ratingAvg: rating } }) => (
               <Row gap="xs">
                 {rating !== null && <Icon name="star" size={14} color="star" />}
-                <Text variant="metadata" align="center">
+                <Text variant="metadataStrong">
                   {rating === null ? t('common:noReviews') : t('common:ratingValue', { rating })}
                 </Text>
               </Row>
@@ -98,7 +97,7 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
           </TableRow>
           <TableRow {...rowProps} label={t('table.validity')}>
             {({ validUntil }) => (
-              <Text variant="metadata">{formatDayMonth(validUntil, language)}</Text>
+              <Text variant="metadataStrong">{formatDayMonth(validUntil, language)}</Text>
             )}
           </TableRow>
           <TableRow {...rowProps}>
@@ -120,31 +119,31 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
 
 interface TableRowProps {
   label?: string;
-  labelWidth: number;
-  isTopAligned?: boolean;
   offers: RankedOffer[];
   scrollX: SharedValue<number>;
   children: (offer: RankedOffer) => ReactNode;
 }
 
-function TableRow({ label, labelWidth, isTopAligned, offers, scrollX, children }: TableRowProps) {
+/** The label stands above the cells, and stays in view while they scroll sideways. */
+function TableRow({ label, offers, scrollX, children }: TableRowProps) {
   const styles = useStyles();
   const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   return (
     <View role="row" style={styles.row}>
-      <Animated.View
-        role={label ? 'rowheader' : 'cell'}
-        style={[styles.label, { width: labelWidth }, stickyStyle]}
-      >
-        <Text variant="metadata" color="secondary">
-          {label}
-        </Text>
-      </Animated.View>
-      {offers.map((offer) => (
-        <View key={offer.id} role="cell" style={[styles.cell, isTopAligned && styles.topAligned]}>
-          {children(offer)}
-        </View>
-      ))}
+      {label ? (
+        <Animated.View role="rowheader" style={[styles.label, stickyStyle]}>
+          <Text variant="metadata" color="muted">
+            {label}
+          </Text>
+        </Animated.View>
+      ) : null}
+      <Row gap={0} align="stretch">
+        {offers.map((offer) => (
+          <View key={offer.id} role="cell" style={styles.cell}>
+            {children(offer)}
+          </View>
+        ))}
+      </Row>
     </View>
   );
 }
@@ -165,25 +164,8 @@ function InclusionMark({ subject, isIncluded }: { subject: string; isIncluded: b
 const useStyles = createStyleHook((palette) => ({
   scrollContent: { flexGrow: 1 },
   table: { flexGrow: 1, gap: 1, backgroundColor: palette.border },
-  row: { flexDirection: 'row', backgroundColor: palette.surface },
-  label: {
-    zIndex: 1,
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRightWidth: 1,
-    borderRightColor: palette.border,
-    backgroundColor: palette.surface,
-  },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
-  topAligned: { justifyContent: 'flex-start', paddingVertical: spacing.md },
+  row: { gap: spacing.xs, padding: spacing.md, backgroundColor: palette.surface },
+  label: { alignSelf: 'flex-start', paddingHorizontal: spacing.xs },
+  cell: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, paddingHorizontal: spacing.xs },
   acceptButton: { alignSelf: 'stretch', paddingHorizontal: 0 },
 }));

@@ -53,10 +53,13 @@ captureScreens('account', {
     await page.getByText(t('access.revoke'), { exact: true }).first().waitFor();
   },
 
-  async 'access-log-empty'({ page, getT }) {
+  async 'access-grants-empty'({ page, getT, capture }) {
     await openApp(page, await createPatient());
     await navigateTo(page, 'AccessLog');
     await page.getByText(getT('privacy')('access.emptyHistoryTitle')).waitFor();
+    await capture('access-log-empty');
+    await page.getByRole('tab', { name: getT('privacy')('access.current') }).click();
+    await page.getByText(getT('privacy')('access.emptyCurrentTitle')).waitFor();
   },
 });
 

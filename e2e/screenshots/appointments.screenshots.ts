@@ -44,9 +44,12 @@ captureScreens('appointments', {
     await page.getByText(getT('appointments')('timeline.completed')).waitFor();
   },
 
-  async empty({ page, getT }) {
+  async 'past-empty'({ page, getT, capture }) {
     await openAppointments(page, await createPatient());
     await page.getByText(getT('appointments')('list.upcomingEmptyTitle')).waitFor();
+    await capture('upcoming-empty');
+    await page.getByRole('tab', { name: getT('appointments')('list.past') }).click();
+    await page.getByText(getT('appointments')('list.pastEmptyTitle')).waitFor();
   },
 
   async loading({ page }) {

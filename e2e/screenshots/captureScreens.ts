@@ -37,7 +37,7 @@ interface ScenarioContext {
 }
 
 /** Brings the app to a state, and waits until that state is visible. */
-type Scenario = (context: ScenarioContext) => Promise<void>;
+export type Scenario = (context: ScenarioContext) => Promise<void>;
 
 function createTranslator<Namespace extends keyof typeof resources.en>(
   language: Language,

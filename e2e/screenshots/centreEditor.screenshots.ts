@@ -113,6 +113,16 @@ captureScreens('centre-editor', {
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   },
 
+  async 'reviews-empty'({ page, getT, capture }) {
+    const staff = await createStaff();
+    await openApp(page, staff);
+    await navigateTo(page, 'CentreStaff');
+    await page.getByText(getT('centreEditor')('staff.emptyTitle')).waitFor();
+    await capture('staff-empty');
+    await navigateTo(page, 'CentreReviews', { centreId: staff.centreId });
+    await page.getByText(getT('centres')('reviews.emptyMessage')).waitFor();
+  },
+
   async 'location-denied'({ page, getT, capture }) {
     const t = getT('centreEditor');
     await openApp(page, await createStaff());

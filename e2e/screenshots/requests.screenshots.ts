@@ -65,10 +65,10 @@ captureScreens('new-request', {
     await page.getByText(t('sent.title')).waitFor();
   },
 
-  async locationDenied({ page, language, getT, capture }) {
+  async 'location-denied'({ page, language, getT, capture }) {
     const t = getT('newRequest');
     await openApp(page, await createPatient());
-    await setDeviceState(page, { permissions: { location: 'denied' } });
+    await setDeviceState(page, { permissions: { location: 'denied', camera: 'denied' } });
     await failRequests(page, '/match');
     await navigateTo(page, 'NewRequest');
     await page.getByRole('textbox').fill(EMERGENCIES[language]);
@@ -77,6 +77,9 @@ captureScreens('new-request', {
     await page.getByRole('radio').first().click();
     await capture('manual-area');
     await getButton(page, getT('common')('continue')).click();
+    await getButton(page, getT('attachments')('sources.camera')).click();
+    await page.getByText(getT('attachments')('cameraDenied')).waitFor();
+    await capture('camera-denied');
     await getButton(page, t('files.skip')).click();
     await page.getByRole('checkbox').first().waitFor();
   },
@@ -128,7 +131,7 @@ captureScreens('requests', {
     await page.getByText(t('confirm.title')).waitFor();
   },
 
-  async addCentres({ page, getT, capture }) {
+  async 'add-centres'({ page, getT, capture }) {
     await openSeededRequest(page, 'open');
     const addButton = getButton(page, getT('requests')('centres.add'));
     await addButton.waitFor();
@@ -158,7 +161,7 @@ captureScreens('requests', {
 });
 
 captureScreens('inbox', {
-  async offerForm({ page, getT, capture }) {
+  async 'offer-form'({ page, getT, capture }) {
     const t = getT('inbox');
     await openApp(page, await signInAs('staff3@esen.test'));
     const card = page.getByRole('button', { name: getT('requests')('fileCount', { count: 2 }) });

@@ -5,7 +5,7 @@ export const account = {
   details: {
     title: 'Personal details',
     edit: 'Edit details',
-    visibility: 'Only the centres that you contact see your name, age and city.',
+    visibility: 'Only the centres you contact see your name, age and city.',
   },
   preferences: 'Preferences',
   waterGoal: {
@@ -17,10 +17,10 @@ export const account = {
   language: { title: 'Language', device: 'Same as phone', en: 'English', tr: 'Türkçe' },
   notifications: {
     title: 'Notifications',
-    marketplace: 'Offers, bookings and messages',
+    marketplace: 'Offers, appointments and messages',
     marketplaceDetail: 'Banners, and an email if you miss one',
     reminders: 'Medication reminders',
-    drugNames: 'Show drug names',
+    drugNames: 'Show medication names',
     drugNamesDetail: 'Names can appear on your lock screen',
   },
   signOut: {
@@ -41,6 +41,6 @@ export const account = {
     staff: 'You lose access to your centre. Your messages stay with the centre, without your name.',
     acknowledge: 'I understand that this can’t be undone.',
     confirm: 'Delete my account',
-    done: 'Your account has been deleted.',
+    done: 'Account deleted',
   },
 } as const;

@@ -1,7 +1,7 @@
 export const booking = {
   title: 'Book appointment',
   rescheduleTitle: 'Reschedule',
-  steps: { service: 'Service', time: 'Date and time', summary: 'Check and send' },
+  steps: { service: 'Service', time: 'Date and time', summary: 'Summary' },
   offerPrice: 'offer {{price}}',
   service: {
     heading: 'What is the visit for?',
@@ -23,10 +23,11 @@ export const booking = {
     closedTitle: 'Closed on this day',
     fullTitle: 'No free times on this day',
     closedMessage: 'Choose another day to see its free times.',
-    fullMessage: 'Times are offered from 2 hours to 90 days ahead.',
+    fullMessage: 'You can book from 2 hours to 90 days ahead.',
     goToDay: 'Go to {{date}}',
     noSlotsTitle: 'No free times',
-    noSlotsMessage: 'This service has no free time in the next 90 days. The centre may still help.',
+    noSlotsMessage:
+      'This service has no free times in the next 90 days. You can still message the centre.',
     chooseAnother: 'Please choose another. Your note is saved.',
     prompt: 'Choose a time',
   },
@@ -44,7 +45,7 @@ export const booking = {
   },
   sent: {
     title: 'Request sent',
-    message: 'We’ll let you know as soon as {{centre}} answers.',
+    message: 'We’ll let you know as soon as {{centre}} replies.',
     view: 'View appointment',
     done: 'Done',
   },

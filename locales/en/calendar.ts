@@ -48,7 +48,7 @@ export const calendar = {
   },
   mark_no_show: {
     label: 'No-show',
-    title: 'Did the patient not come?',
+    title: 'Did the patient miss the visit?',
     message: 'The patient will see that the visit was missed. This can’t be undone.',
     submit: 'Mark as no-show',
     done: 'Marked as no-show',

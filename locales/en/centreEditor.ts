@@ -1,7 +1,7 @@
 export const centreEditor = {
-  saved: 'Your profile is updated.',
+  saved: 'Profile updated',
   add: 'Add',
-  keepsBookings: 'Appointments that are already booked are not cancelled.',
+  keepsBookings: 'Existing appointments won’t be cancelled.',
   tooShort: 'Enter at least {{count}} characters.',
   tooLong: 'Use at most {{count}} characters.',
   overview: {
@@ -21,7 +21,7 @@ export const centreEditor = {
   },
   areas: {
     title: 'Treatment areas',
-    intro: 'Patients can send you requests in the areas that you choose.',
+    intro: 'Patients can send you requests in the areas you choose.',
     required: 'Choose at least one area.',
     hasServices: 'Archive your services in {{area}} before you remove it.',
   },
@@ -45,7 +45,7 @@ export const centreEditor = {
     priceMax: 'Highest price',
     priceMaxPlaceholder: 'Optional',
     priceInvalid: 'Enter an amount, such as 1,250.50.',
-    priceTooHigh: 'That amount is too large.',
+    priceTooHigh: 'That amount is too high.',
     priceOrder: 'This is below the lowest price.',
     pricePreview: 'Patients will see {{price}}',
     archive: 'Archive service',

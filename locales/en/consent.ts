@@ -1,7 +1,7 @@
 export const consent = {
   title: 'Sharing your health data',
   reason: 'We need your consent before anything you write can leave your phone.',
-  shared: 'Centres that you pick see your name, age and city, and what you send them.',
+  shared: 'The centres you pick see your name, age and city, and what you send them.',
   neverShared: 'They never see your email, medications or water log.',
   stored:
     'Esen stores your health data encrypted. You can withdraw your consent in Profile at any time.',

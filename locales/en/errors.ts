@@ -28,8 +28,8 @@ export const errors = {
   link_expired: 'The link to this file has expired. Please open it again.',
 
   centre_unavailable: 'This centre isn’t available at the moment.',
-  centre_limit_reached: 'Your profile has no room for more of these.',
-  too_many_requests_active: 'You already have 10 active requests. Close one to send another.',
+  centre_limit_reached: 'Your profile already has as many of these as it can hold.',
+  too_many_requests_active: 'You already have 10 active requests. Cancel one to send another.',
   too_many_centres: 'A request can go to 10 centres at most.',
   request_not_active: 'This request is no longer open.',
   offer_exists: 'Your centre already has an offer on this request. Withdraw it to send another.',

@@ -7,8 +7,8 @@ export const inbox = {
       message: 'When a patient asks your centre for an offer, it will appear here.',
     },
     offered: {
-      title: 'No offers out',
-      message: 'Requests that you’ve answered with an offer will appear here.',
+      title: 'No offers sent',
+      message: 'Requests you’ve answered with an offer will appear here.',
     },
     closed: {
       title: 'Nothing closed yet',
@@ -33,7 +33,8 @@ export const inbox = {
     yourOffer: 'Your offer',
     closedTitle: 'This request is closed',
     closedMessage: 'The patient’s details and files are no longer shared with your centre.',
-    acceptedNotice: 'The patient accepted your offer. Their booking will appear in Calendar.',
+    acceptedNotice:
+      'The patient accepted your offer. Their appointment request will appear in Calendar.',
     accessNotice: 'The patient can see when your centre opens this request or its files.',
     ask: 'Ask a question',
     message: 'Message',
@@ -68,7 +69,7 @@ export const inbox = {
     validUntilCapped: 'Until {{date}}, when the request expires.',
     note: 'Note (optional)',
     notePlaceholder: 'Materials, number of visits, what could change the price…',
-    noteTooLong: 'Please shorten this to {{limit}} characters.',
+    noteTooLong: 'Use at most {{limit}} characters.',
     send: 'Send offer',
     sentToast: 'Offer sent',
   },

@@ -2,7 +2,7 @@ export const messages = {
   list: {
     title: 'Messages',
     emptyTitle: 'No messages yet',
-    emptyPatient: 'Ask a centre about a treatment, a price or a visit. Its answer arrives here.',
+    emptyPatient: 'Ask a centre about a treatment, a price or a visit. Replies arrive here.',
     emptyStaff: 'Patients’ messages arrive here. You can also write first, from a request.',
     findCentre: 'Find a centre',
     openInbox: 'Open the inbox',

@@ -4,7 +4,7 @@ export const notifications = {
   unread: 'Unread',
   markAllRead: 'Mark all as read',
   dismiss: 'Dismiss notification',
-  emptyTitle: 'Nothing new yet',
+  emptyTitle: 'No notifications yet',
   emptyPatient: 'Offers, appointment updates and messages from centres will appear here.',
-  emptyStaff: 'New requests, bookings, messages and reviews will appear here.',
+  emptyStaff: 'New requests, appointments, messages and reviews will appear here.',
 } as const;

@@ -27,7 +27,7 @@ export const offers = {
   confirm: {
     title: 'Accept this offer?',
     othersExpire: 'The other centres will no longer see your request, and their offers will end.',
-    noPayment: 'You pay nothing in Esen. The centre confirms the final price at your visit.',
+    noPayment: 'You pay nothing through Esen. The centre confirms the final price at your visit.',
     action: 'Accept and book',
   },
 } as const;

@@ -4,7 +4,7 @@ export const privacy = {
     title: 'Consent',
     given: 'Given on {{date}}',
     missing: 'Not given',
-    givenDetail: 'You can send requests, book visits and message centres.',
+    givenDetail: 'You can send requests, book appointments and message centres.',
     missingDetail:
       'You can browse and track your health on this phone. Nothing is sent to a centre.',
     withdraw: 'Withdraw consent',
@@ -12,7 +12,7 @@ export const privacy = {
     closesRequests: 'Your active requests are closed.',
     cancelsAppointments: 'Your upcoming appointments are cancelled, and the centres are told.',
     endsAccess: 'Centres can no longer open your complaints, files or messages.',
-    withdrawn: 'Your consent is withdrawn.',
+    withdrawn: 'Consent withdrawn',
   },
   access: {
     title: 'Who saw my data',
@@ -35,13 +35,13 @@ export const privacy = {
     revokeTitle: 'End this centre’s access?',
     revokeMessage:
       '{{centre}} will no longer be able to open this request or its files. Any open offer from them is withdrawn.',
-    revoked: '{{centre}} no longer has access.',
+    revoked: '{{centre}} no longer has access',
   },
   export: {
     title: 'Export my data',
     detail: 'All your records and files in one archive',
     message:
-      'You’ll get a ZIP archive of everything that Esen stores about you. It isn’t encrypted, so keep it somewhere private.',
+      'You’ll get a ZIP archive of everything Esen stores about you. It isn’t encrypted, so keep it somewhere private.',
     unsynced: 'Records that haven’t synced from this phone yet aren’t included.',
     confirm: 'Create archive',
     fileName: 'esen-my-data.zip',

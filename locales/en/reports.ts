@@ -16,7 +16,7 @@ export const reports = {
   },
   reasonRequired: 'Choose a reason.',
   details: 'Details (optional)',
-  detailsTooLong: 'Keep this to {{limit}} characters.',
+  detailsTooLong: 'Use at most {{limit}} characters.',
   submit: 'Send report',
-  sent: 'Thank you. We’ve received your report.',
+  sent: 'Thank you for your report',
 } as const;

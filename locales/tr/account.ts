@@ -15,10 +15,10 @@ export const account: Translation<typeof english> = {
   waterGoal: {
     title: 'Günlük su hedefi',
     value: '{{amount, number}} ml',
-    label: 'Günlük mililitre',
+    label: 'Günlük miktar',
     range: '{{min, number}} ile {{max, number}} ml arasında bir miktar girin.',
   },
-  language: { title: 'Dil', device: 'Telefonla aynı', en: 'English', tr: 'Türkçe' },
+  language: { title: 'Dil', device: 'Telefonun dili', en: 'English', tr: 'Türkçe' },
   notifications: {
     title: 'Bildirimler',
     marketplace: 'Teklifler, randevular ve mesajlar',
@@ -45,6 +45,6 @@ export const account: Translation<typeof english> = {
     staff: 'Merkezinize erişiminiz sona erer. Mesajlarınız adınız olmadan merkezde kalır.',
     acknowledge: 'Bu işlemin geri alınamayacağını anlıyorum.',
     confirm: 'Hesabımı sil',
-    done: 'Hesabınız silindi.',
+    done: 'Hesabınız silindi',
   },
 };

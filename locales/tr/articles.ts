@@ -17,6 +17,6 @@ export const articles: Translation<typeof english> = {
     'Bu içerik genel bilgi amaçlıdır; tıbbi tavsiye, tanı ya da tedavi yerine geçmez. Bir hekime danışın.',
   videoFailedTitle: 'Video oynatılamadı',
   videoFailedMessage:
-    'Bağlantınızı kontrol edip yeniden deneyin. Aşağıdaki metni yine de okuyabilirsiniz.',
+    'Bağlantınızı kontrol edip tekrar deneyin. Aşağıdaki metni yine de okuyabilirsiniz.',
   linkFailed: 'Bağlantı açılamadı.',
 };

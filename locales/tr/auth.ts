@@ -5,8 +5,8 @@ import type { auth as english } from '../en/auth';
 export const auth: Translation<typeof english> = {
   welcome: {
     headline: 'İhtiyacınızı anlatın.\nTeklifler gelsin.',
-    freeQuotes: '10 merkeze kadar ücretsiz teklif',
-    privacy: 'Yalnızca seçtiğiniz merkezler görür',
+    freeQuotes: 'En fazla 10 merkezden ücretsiz teklif',
+    privacy: 'Talebinizi kimin göreceğini siz seçin',
     signIn: 'E-posta ile giriş yap',
     disclaimer:
       'Esen bir aracı platformdur. Tıbbi tavsiye, tanı veya tedavi sunmaz. Bir hekime danışın.',
@@ -30,7 +30,7 @@ export const auth: Translation<typeof english> = {
     submit: 'Giriş yap',
     resend: 'Yeni kod gönder',
     resendIn: 'Yeni kod için {{time}}',
-    resent: 'Yeni bir kod gönderdik.',
+    resent: 'Yeni kod gönderildi',
   },
   role: {
     title: 'Esen’i nasıl kullanacaksınız?',
@@ -57,9 +57,9 @@ export const auth: Translation<typeof english> = {
   },
   details: {
     name: 'Adınız',
-    nameHint: 'Yalnızca adınızı yazmanız yeterli.',
+    nameHint: 'Soyadınızı yazmanız gerekmez.',
     nameRequired: 'Adınızı girin.',
-    nameTooLong: 'En fazla {{max}} karakter kullanın.',
+    nameTooLong: 'En fazla {{max}} karakter girin.',
     birthYear: 'Doğum yılı (isteğe bağlı)',
     birthYearPlaceholder: 'ör. 1990',
     birthYearInvalid: '{{min}} ile {{max}} arasında bir yıl girin.',

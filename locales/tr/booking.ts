@@ -5,12 +5,12 @@ import type { booking as english } from '../en/booking';
 export const booking: Translation<typeof english> = {
   title: 'Randevu al',
   rescheduleTitle: 'Saati değiştir',
-  steps: { service: 'Hizmet', time: 'Tarih ve saat', summary: 'Kontrol ve gönderim' },
+  steps: { service: 'Hizmet', time: 'Tarih ve saat', summary: 'Özet' },
   offerPrice: 'teklif {{price}}',
   service: {
     heading: 'Hangi hizmet için geleceksiniz?',
     offerTitle: 'Kabul ettiğiniz teklif: {{price}}',
-    offerMessage: 'Teklif tüm tedaviyi kapsar. İlk ziyaretiniz için hizmeti seçin.',
+    offerMessage: 'Teklif tüm tedaviyi kapsar. İlk randevunuz için bir hizmet seçin.',
   },
   time: {
     month: 'Aylık',
@@ -31,15 +31,15 @@ export const booking: Translation<typeof english> = {
     goToDay: '{{date}} gününe geç',
     noSlotsTitle: 'Boş saat yok',
     noSlotsMessage: 'Bu hizmet için 90 gün boyunca boş saat yok. Merkeze danışabilirsiniz.',
-    chooseAnother: 'Lütfen başka bir saat seçin. Notunuz korundu.',
+    chooseAnother: 'Lütfen başka bir saat seçin. Notunuz silinmedi.',
     prompt: 'Bir saat seçin',
   },
   summary: {
-    heading: 'Her şey doğru mu?',
+    heading: 'Bilgiler doğru mu?',
     change: 'Değiştir',
     changeTime: 'Tarih ve saati değiştir',
     noteLabel: 'Merkeze notunuz (isteğe bağlı)',
-    notePlaceholder: 'Ziyaretinizden önce bilmeleri gerekenler',
+    notePlaceholder: 'Randevudan önce bilinmesini istedikleriniz',
     noteTooLong: 'Not en fazla {{max}} karakter olabilir.',
     sharing:
       '{{centre}} adınızı, yaşınızı, şehrinizi ve bu notu görecek. Randevu almak ücretsizdir; merkez onayladığında saat size ayrılır.',

@@ -3,11 +3,11 @@ import type { Translation } from '@/types/i18n';
 import type { centreEditor as english } from '../en/centreEditor';
 
 export const centreEditor: Translation<typeof english> = {
-  saved: 'Profiliniz güncellendi.',
+  saved: 'Profil güncellendi',
   add: 'Ekle',
   keepsBookings: 'Daha önce alınmış randevular iptal edilmez.',
   tooShort: 'En az {{count}} karakter girin.',
-  tooLong: 'En fazla {{count}} karakter kullanın.',
+  tooLong: 'En fazla {{count}} karakter girin.',
   overview: {
     title: 'Profil',
     listed: 'Yayında',
@@ -110,7 +110,7 @@ export const centreEditor: Translation<typeof english> = {
     city: 'İl',
     coordinates: 'Koordinatlar',
     coordinatesHint:
-      'Harita uygulamasında girişinize basılı tutun, çıkan iki sayıyı buraya yapıştırın.',
+      'Harita uygulamasında merkezinizin girişine basılı tutun; çıkan iki sayıyı buraya yapıştırın.',
     coordinatesInvalid: 'Önce enlemi, sonra boylamı girin. Örnek: 40.9782, 29.0431',
     coordinatesOutOfRange: 'Enlem −90 ile 90, boylam −180 ile 180 arasında olmalı.',
     useCurrent: 'Şu anki konumumu kullan',
@@ -120,7 +120,7 @@ export const centreEditor: Translation<typeof english> = {
   photos: {
     title: 'Fotoğraflar',
     add: 'Fotoğraf ekle',
-    note: 'Bu fotoğrafları herkes görebilir, hastaların göründüğü kareleri eklemeyin. En fazla {{count}} fotoğraf ekleyebilirsiniz.',
+    note: 'Bu fotoğrafları herkes görebilir; hastaların göründüğü kareleri eklemeyin. En fazla {{count}} fotoğraf ekleyebilirsiniz.',
     emptyTitle: 'Henüz fotoğraf yok',
     emptyMessage:
       'Girişinizi ve odalarınızı gösterin. O zamana kadar profilinizde bir çizim yer alır.',

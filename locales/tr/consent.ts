@@ -4,7 +4,7 @@ import type { consent as english } from '../en/consent';
 
 export const consent: Translation<typeof english> = {
   title: 'Sağlık verilerinizin paylaşımı',
-  reason: 'Yazdıklarınızın telefonunuzdan gönderilebilmesi için açık rızanız gerekiyor.',
+  reason: 'Yazdıklarınızı merkezlere iletebilmemiz için açık rızanız gerekiyor.',
   shared: 'Seçtiğiniz merkezler adınızı, yaşınızı, şehrinizi ve onlara gönderdiklerinizi görür.',
   neverShared: 'E-postanızı, ilaçlarınızı ve su kayıtlarınızı asla görmezler.',
   stored:

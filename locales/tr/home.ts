@@ -11,4 +11,10 @@ export const home: Translation<typeof english> = {
   resume: 'Talebinizi tamamlayın',
   resumeDetail: 'Taslağınız kayıtlı, henüz gönderilmedi',
   search: 'Merkez veya tedavi arayın',
+  steps: {
+    title: 'Esen nasıl çalışır?',
+    describe: { title: 'İhtiyacınızı yazın', description: 'Kimlerin göreceğini siz seçersiniz' },
+    compare: { title: 'Teklifleri karşılaştırın', description: 'Fiyatlar ve puanlar yan yana' },
+    book: { title: 'Randevunuzu alın', description: 'Esen’e hiçbir ücret ödemezsiniz' },
+  },
 };

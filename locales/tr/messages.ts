@@ -33,12 +33,12 @@ export const messages: Translation<typeof english> = {
   thread: {
     emptyTitle: 'İlk mesajı yazın',
     emptyPatient:
-      'Yazışmayı yalnızca siz ve bu merkezin çalışanları görür. Acil durumda 112’yi arayın.',
-    emptyStaff: 'Yazışmayı yalnızca bu hasta ve merkezinizin çalışanları görür.',
+      'Bu sohbeti yalnızca siz ve bu merkezin çalışanları görür. Acil durumda 112’yi arayın.',
+    emptyStaff: 'Bu sohbeti yalnızca bu hasta ve merkezinizin çalışanları görür.',
     loadOlder: 'Eski mesajları yükle',
     showLatest: 'Son mesaja git',
     options: 'Sohbet seçenekleri',
-    viewCentre: 'Merkezi görüntüle',
+    viewCentre: 'Merkezi gör',
   },
   composer: {
     placeholder: 'Mesaj',
@@ -57,13 +57,13 @@ export const messages: Translation<typeof english> = {
     stopped: 'Kayıt durdu',
     limitReached: '2 dakikalık süre doldu',
     tooShort: 'Kayıt çok kısa olduğu için gönderilmedi.',
-    recordingFailed: 'Mikrofon şu anda kullanılamıyor. Lütfen yeniden deneyin.',
+    recordingFailed: 'Mikrofon şu anda kullanılamıyor. Lütfen tekrar deneyin.',
     deniedTitle: 'Mikrofon kapalı',
     deniedMessage: 'Sesli mesaj kaydetmek için Ayarlar’dan izin verin.',
     play: 'Sesli mesajı dinle',
     pause: 'Sesli mesajı duraklat',
     position: 'Dinleme konumu',
-    playbackFailed: 'Sesli mesaj çalınamadı. Lütfen yeniden deneyin.',
+    playbackFailed: 'Sesli mesaj çalınamadı. Lütfen tekrar deneyin.',
   },
   block: {
     action: 'Sohbeti engelle',

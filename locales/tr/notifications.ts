@@ -6,7 +6,7 @@ export const notifications: Translation<typeof english> = {
   title: 'Bildirimler',
   bellUnread: 'Bildirimler, {{count}} okunmamış',
   unread: 'Okunmadı',
-  markAllRead: 'Tümünü okundu işaretle',
+  markAllRead: 'Tümünü okundu olarak işaretle',
   dismiss: 'Bildirimi kapat',
   emptyTitle: 'Henüz bildirim yok',
   emptyPatient: 'Teklifler, randevu güncellemeleri ve merkezlerden gelen mesajlar burada görünür.',

@@ -5,7 +5,7 @@ import type { offers as english } from '../en/offers';
 export const offers: Translation<typeof english> = {
   offerFrom: '{{name}} teklifi',
   viewCentre: '{{name}} sayfasını aç',
-  validUntil: 'Son gün {{date}}',
+  validUntil: 'Son gün: {{date}}',
   lowest: 'En düşük',
   topRated: 'En yüksek puan',
   status: {
@@ -37,7 +37,7 @@ export const offers: Translation<typeof english> = {
     included: 'dahil',
     notIncluded: 'dahil değil',
     footnote:
-      'Çizgi, merkezin o kalemi belirtmediğini gösterir. Kabul etmeden önce sorabilirsiniz.',
+      'Çizgiyle gösterilen kalemler o teklifte belirtilmemiştir. Kabul etmeden önce merkeze sorabilirsiniz.',
   },
   confirm: {
     title: 'Teklifi kabul ediyor musunuz?',

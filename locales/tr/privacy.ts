@@ -13,10 +13,10 @@ export const privacy: Translation<typeof english> = {
       'Merkezleri inceleyebilir ve sağlığınızı bu telefonda takip edebilirsiniz. Merkezlere hiçbir şey gönderilmez.',
     withdraw: 'Rızamı geri çek',
     withdrawTitle: 'Rızanız geri çekilsin mi?',
-    closesRequests: 'Etkin talepleriniz kapatılır.',
+    closesRequests: 'Açık talepleriniz kapatılır.',
     cancelsAppointments: 'Yaklaşan randevularınız iptal edilir ve merkezlere bildirilir.',
     endsAccess: 'Merkezler şikâyetlerinizi, dosyalarınızı ve mesajlarınızı artık açamaz.',
-    withdrawn: 'Rızanız geri çekildi.',
+    withdrawn: 'Rızanız geri çekildi',
   },
   access: {
     title: 'Verilerimi kim gördü',
@@ -29,7 +29,7 @@ export const privacy: Translation<typeof english> = {
       request: 'Talebinizi açtı',
       file: 'Bir dosyanızı açtı',
     },
-    emptyHistoryTitle: 'Verilerinizi kimse görmedi',
+    emptyHistoryTitle: 'Verilerinizi henüz kimse görmedi',
     emptyHistory: 'Bir merkez talebinizi veya dosyanızı her açtığında burada listelenir.',
     emptyCurrentTitle: 'Erişimi olan merkez yok',
     emptyCurrent: 'Bir merkez, talebinizi yalnızca siz paylaştığınız sürece okuyabilir.',
@@ -39,7 +39,7 @@ export const privacy: Translation<typeof english> = {
     revokeTitle: 'Merkezin erişimi sonlandırılsın mı?',
     revokeMessage:
       '{{centre}} bu talebi ve dosyalarını artık açamayacak. Açık bir teklifi varsa geri çekilir.',
-    revoked: '{{centre}} artık erişemiyor.',
+    revoked: '{{centre}} artık erişemiyor',
   },
   export: {
     title: 'Verilerimi dışa aktar',

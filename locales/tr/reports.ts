@@ -4,7 +4,7 @@ import type { reports as english } from '../en/reports';
 
 export const reports: Translation<typeof english> = {
   titles: { message: 'Mesajı bildir', review: 'Yorumu bildir', centre: 'Merkezi bildir' },
-  explanation: 'Esen ekibi bildiriminizi inceler. Kimin bildirdiği karşı tarafa söylenmez.',
+  explanation: 'Esen ekibi konuyu inceleyecek. Kimin bildirdiği karşı tarafa söylenmez.',
   messageExplanation: 'Esen ekibi bu mesajı okuyup inceleyecek.',
   reason: 'Neden',
   reasons: {
@@ -16,7 +16,7 @@ export const reports: Translation<typeof english> = {
   },
   reasonRequired: 'Bir neden seçin.',
   details: 'Açıklama (isteğe bağlı)',
-  detailsTooLong: 'En fazla {{limit}} karakter yazabilirsiniz.',
-  submit: 'Bildirimi gönder',
-  sent: 'Teşekkürler, bildiriminiz bize ulaştı.',
+  detailsTooLong: 'En fazla {{limit}} karakter girin.',
+  submit: 'Bildir',
+  sent: 'Bildirdiğiniz için teşekkürler',
 };

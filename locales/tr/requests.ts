@@ -48,7 +48,7 @@ export const requests: Translation<typeof english> = {
     cancelled: 'Talep iptal edildi',
   },
   centres: {
-    title: 'Gönderilen merkezler',
+    title: 'Gönderildiği merkezler',
     add: 'Merkez ekle',
     addDescription_one: 'Bu talebe {{count}} merkez daha ekleyebilirsiniz.',
     addDescription_other: 'Bu talebe en fazla {{count}} merkez daha ekleyebilirsiniz.',

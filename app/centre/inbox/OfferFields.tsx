@@ -17,14 +17,9 @@ import { useArea, useLocalizedName } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { InboxDetail } from '@/types/generated';
 import { formatWeekdayDate } from '@/utils/dates';
-import { formatPriceRange, parsePrice } from '@/utils/money';
+import { CURRENCY_OPTIONS, formatPriceRange, parsePrice } from '@/utils/money';
 import { getValidUntil, type OfferFormInput, type OfferFormOutput } from '@/utils/offerForm';
 
-const CURRENCY_OPTIONS = [
-  { value: 'TRY', label: '₺ TRY' },
-  { value: 'EUR', label: '€ EUR' },
-  { value: 'USD', label: '$ USD' },
-] as const;
 const DAYS_VALID_OPTIONS = [3, 7, 10, 14];
 
 interface FieldProps {

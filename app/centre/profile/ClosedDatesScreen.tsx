@@ -55,7 +55,6 @@ export function ClosedDatesScreen() {
       ) : (
         <EmptyState
           icon="calendar-clear-outline"
-          tone="violet"
           title={t('closedDates.emptyTitle')}
           message={t('closedDates.emptyMessage')}
         />

@@ -51,7 +51,6 @@ export function PhotosScreen() {
       ) : (
         <EmptyState
           icon="images-outline"
-          tone="teal"
           title={t('photos.emptyTitle')}
           message={t('photos.emptyMessage')}
         />

@@ -4,13 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormTextField, IconText, Row, SegmentedControl, Stack } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ServiceInput } from '@/types/generated';
-import {
-  CURRENCIES,
-  parsePriceRange,
-  PRICING_KINDS,
-  type ServiceFields,
-} from '@/utils/centreSchemas';
-import { formatPriceRange } from '@/utils/money';
+import { parsePriceRange, PRICING_KINDS, type ServiceFields } from '@/utils/centreSchemas';
+import { CURRENCY_OPTIONS, formatPriceRange } from '@/utils/money';
 
 export function PriceFields({
   form,
@@ -73,7 +68,7 @@ export function PriceFields({
             name="currency"
             render={({ field }) => (
               <SegmentedControl
-                options={CURRENCIES.map((value) => ({ value, label: value }))}
+                options={CURRENCY_OPTIONS}
                 value={field.value}
                 onChange={field.onChange}
               />

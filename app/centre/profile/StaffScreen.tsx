@@ -19,7 +19,6 @@ export function StaffScreen({ navigation }: ScreenProps<'CentreStaff'>) {
       ) : (
         <EmptyState
           icon="people-outline"
-          tone="violet"
           title={t('staff.emptyTitle')}
           message={t('staff.emptyMessage')}
         />

@@ -42,7 +42,7 @@ test('an unanswered appointment says that the centre did not reply', async () =>
 
   renderScreen(AppointmentDetailScreen, params);
 
-  expect(await screen.findByText('The centre did not reply')).toBeOnTheScreen();
+  expect(await screen.findByText('The centre didn’t reply')).toBeOnTheScreen();
 });
 
 test('denied calendar access shows a toast and writes nothing', async () => {

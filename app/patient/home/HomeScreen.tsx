@@ -24,6 +24,7 @@ import { useAreas } from '@/hooks/useAreas';
 import { useCurrentUser } from '@/hooks/useSession';
 
 import { ComplaintCard } from './ComplaintCard';
+import { HowItWorks } from './HowItWorks';
 
 function getDayPeriod(hour: number) {
   if (hour < 5 || hour >= 18) return 'evening';
@@ -59,6 +60,7 @@ export function HomeScreen() {
         <AreaShortcuts />
         <NextAppointmentCard />
         <LatestArticles />
+        <HowItWorks />
       </ScrollContent>
     </Screen>
   );

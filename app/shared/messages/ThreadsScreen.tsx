@@ -40,7 +40,11 @@ function NoThreads() {
   const navigation = useNavigation();
   const isPatient = useCurrentUser().role === 'patient';
   const action = isPatient
-    ? { label: t('list.findCentre'), onPress: () => navigation.navigate('CentreSearch') }
+    ? {
+        icon: 'search' as const,
+        label: t('list.findCentre'),
+        onPress: () => navigation.navigate('CentreSearch'),
+      }
     : {
         label: t('list.openInbox'),
         onPress: () => navigation.navigate('CentreTabs', { screen: 'Inbox' }),

@@ -210,7 +210,7 @@ test('a message is reported with the chosen reason', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
   await pressButton('Send report');
 
-  await screen.findByText('Thank you. We’ve received your report.');
+  await screen.findByText('Thank you for your report');
   expect(requests.at(-1)?.body).toEqual({
     targetKind: 'message',
     targetId: incoming.id,
