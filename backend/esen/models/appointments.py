@@ -1,9 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, UniqueConstraint, literal_column, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlmodel import Field
 
@@ -43,6 +42,7 @@ class Appointment(Entity, table=True):
             "id",
             postgresql_where=text("status = 'requested'"),
         ),
+        Index(None, "patient_id", postgresql_where=text("is_calendar_event_outdated")),
         ExcludeConstraint(
             ("service_id", "="),
             (text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -78,11 +78,3 @@ class Appointment(Entity, table=True):
     calendar_installation_id: str | None = None
     # True while the phone has yet to move or delete the event.
     is_calendar_event_outdated: bool = False
-
-
-def has_status(appointment: Any, *statuses: AppointmentStatus) -> ColumnElement[bool]:
-    """Inlines `statuses`: a generic plan cannot match a bound parameter to a partial index."""
-    condition: ColumnElement[bool] = appointment.status.in_(
-        [literal_column(f"'{status}'") for status in statuses]
-    )
-    return condition

@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Enum
+from sqlalchemy import ColumnElement, Enum, literal_column
 from sqlalchemy.orm import declared_attr
 from sqlmodel import Field, SQLModel
 
@@ -43,3 +43,11 @@ def create_enum_type(enum_class: type[StrEnum]) -> Any:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+def has_status(table: Any, *statuses: StrEnum) -> ColumnElement[bool]:
+    """Inlines `statuses`: a generic plan cannot match a bound parameter to a partial index."""
+    condition: ColumnElement[bool] = table.status.in_(
+        [literal_column(f"'{status}'") for status in statuses]
+    )
+    return condition

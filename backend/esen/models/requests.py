@@ -44,6 +44,13 @@ class QuoteRequest(Entity, table=True):
     __table_args__ = (
         UniqueConstraint("patient_id", "client_id"),
         Index(None, "patient_id", "created_at", "id"),
+        Index(
+            "ix_quote_request_not_ended",
+            "patient_id",
+            "created_at",
+            "id",
+            postgresql_where=text("status IN ('open', 'offered', 'accepted')"),
+        ),
         Index(None, "expires_at", postgresql_where=text("status IN ('open', 'offered')")),
     )
 

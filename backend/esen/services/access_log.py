@@ -13,6 +13,7 @@ from esen.schemas.base import Instant, Page
 from esen.schemas.privacy import AccessGrant, AccessLogItem
 from esen.services.queries import PagedQuery, PageRequest, select_fields
 from esen.services.request_access import HAS_ACCESS, IS_OWN_REQUEST
+from esen.services.request_status import IS_REQUEST_NOT_ENDED
 
 ACCESS_LOG = PagedQuery(
     select_fields(
@@ -35,7 +36,7 @@ ACCESS_GRANTS = PagedQuery(
     )
     .join(QuoteRequest, col(QuoteRequest.id) == RequestTarget.request_id)
     .join(Centre, col(Centre.id) == RequestTarget.centre_id)
-    .where(IS_OWN_REQUEST, HAS_ACCESS),
+    .where(IS_OWN_REQUEST, IS_REQUEST_NOT_ENDED, HAS_ACCESS),
     col(QuoteRequest.created_at),
     col(QuoteRequest.id),
     col(RequestTarget.centre_id),

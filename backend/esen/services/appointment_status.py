@@ -6,7 +6,8 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
 from esen.errors import InvalidInputError
-from esen.models.appointments import Appointment, AppointmentStatus, ClosureCause, has_status
+from esen.models.appointments import Appointment, AppointmentStatus, ClosureCause
+from esen.models.base import has_status
 from esen.models.notifications import NotificationKind
 from esen.schemas.appointments import AppointmentAction
 from esen.schemas.events import AppointmentStatusEvent

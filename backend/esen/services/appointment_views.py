@@ -12,7 +12,8 @@ from sqlmodel import col
 from esen.clock import get_utc_now
 from esen.errors import NotFoundError
 from esen.gateways.database import Queryable, Row
-from esen.models.appointments import Appointment, AppointmentStatus, ClosureCause, has_status
+from esen.models.appointments import Appointment, AppointmentStatus, ClosureCause
+from esen.models.base import has_status
 from esen.models.centres import Centre, Service
 from esen.models.requests import Offer, OfferStatus, QuoteRequest, RequestStatus
 from esen.models.reviews import Review

@@ -14,7 +14,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import col
 
 from esen.gateways.database import Queryable, Row
-from esen.models.appointments import Appointment, AppointmentStatus, has_status
+from esen.models.appointments import Appointment, AppointmentStatus
+from esen.models.base import has_status
 from esen.models.centres import Centre, Service
 from esen.services.opening_hours import OpeningHours, Period
 

@@ -9,7 +9,8 @@ from sqlmodel import col
 
 from esen.clock import get_utc_now
 from esen.gateways.database import Queryable
-from esen.models.appointments import Appointment, AppointmentStatus, has_status
+from esen.models.appointments import Appointment, AppointmentStatus
+from esen.models.base import has_status
 from esen.models.centres import Centre
 from esen.schemas.appointments import AppointmentView, AwaitingCount, CalendarDay, CalendarWeek
 from esen.schemas.base import Page

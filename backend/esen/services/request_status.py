@@ -6,15 +6,14 @@ from sqlalchemy import and_, case, literal
 from sqlmodel import col
 
 from esen.errors import ConflictError, ErrorCode
+from esen.models.base import has_status
 from esen.models.requests import Offer, OfferStatus, QuoteRequest, RequestStatus
 from esen.services.queries import NOW
 
 ACTIVE_REQUEST_STATUSES = (RequestStatus.OPEN, RequestStatus.OFFERED)
 
-# One comparison per status: an IN list would be expanded again on every execution.
-HAS_ACTIVE_STATUS = (col(QuoteRequest.status) == RequestStatus.OPEN) | (
-    col(QuoteRequest.status) == RequestStatus.OFFERED
-)
+HAS_ACTIVE_STATUS = has_status(QuoteRequest, *ACTIVE_REQUEST_STATUSES)
+IS_REQUEST_NOT_ENDED = has_status(QuoteRequest, *ACTIVE_REQUEST_STATUSES, RequestStatus.ACCEPTED)
 IS_REQUEST_ACTIVE = and_(HAS_ACTIVE_STATUS, col(QuoteRequest.expires_at) > NOW)
 IS_REQUEST_OVERDUE = and_(HAS_ACTIVE_STATUS, col(QuoteRequest.expires_at) <= NOW)
 IS_OFFER_ACTIVE = and_(col(Offer.status) == OfferStatus.ACTIVE, col(Offer.expires_at) > NOW)

@@ -1,21 +1,20 @@
-"""Create the initial schema"""
+"""Create the tables"""
 
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0001"
-down_revision = None
+revision = "0002"
+down_revision = "0001"
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "centre",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
-        sa.Column("city", sa.String(), nullable=False),
+        sa.Column("city", sa.String(collation="tr-x-icu"), nullable=False),
         sa.Column("district", sa.String(), nullable=False),
         sa.Column("address", sa.String(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
@@ -26,12 +25,44 @@ def upgrade() -> None:
         sa.Column("closed_dates", postgresql.ARRAY(sa.Date()), nullable=False),
         sa.Column("rating_avg", sa.Float(), nullable=True),
         sa.Column("review_count", sa.Integer(), nullable=False),
+        sa.Column("rating_counts", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.CheckConstraint(
             "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180",
             name=op.f("ck_centre_coordinates"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_centre")),
+    )
+    op.create_index(
+        op.f("ix_centre_area_ids"), "centre", ["area_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        "ix_centre_city_rank",
+        "centre",
+        ["city", sa.literal_column("rank_by_rating(rating_avg, review_count)"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_centre_position",
+        "centre",
+        [sa.literal_column("to_earth_position(lat, lng)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        "ix_centre_rank",
+        "centre",
+        [sa.literal_column("rank_by_rating(rating_avg, review_count)"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_centre_search_text"),
+        "centre",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "pending_file_deletion",
@@ -67,6 +98,51 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_treatment_area")),
     )
+    op.create_table(
+        "article",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("slug", sa.String(), nullable=False),
+        sa.Column("language", sa.String(length=32), nullable=False),
+        sa.Column("area_id", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("video_url", sa.String(), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("author", sa.String(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["area_id"], ["treatment_area.id"], name=op.f("fk_article_area_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article")),
+        sa.UniqueConstraint("slug", "language", name=op.f("uq_article_slug_language")),
+    )
+    op.create_index(
+        op.f("ix_article_area_id_language_published_at_id"),
+        "article",
+        ["area_id", "language", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_article_language_published_at_id"),
+        "article",
+        ["language", "published_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "centre_photo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("centre_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["centre_id"], ["centre.id"], name=op.f("fk_centre_photo_centre_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_centre_photo")),
+    )
+    op.create_index(op.f("ix_centre_photo_centre_id"), "centre_photo", ["centre_id"], unique=False)
     op.create_table(
         "service",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -138,6 +214,7 @@ def upgrade() -> None:
         sa.Column("marketplace_notifications_enabled", sa.Boolean(), nullable=False),
         sa.Column("medication_reminders_enabled", sa.Boolean(), nullable=False),
         sa.Column("reminder_drug_names_enabled", sa.Boolean(), nullable=False),
+        sa.Column("notification_emailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("water_goal_ml BETWEEN 500 AND 5000", name=op.f("ck_user_water_goal")),
         sa.ForeignKeyConstraint(["centre_id"], ["centre.id"], name=op.f("fk_user_centre_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user")),
@@ -145,6 +222,62 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_user_centre_id"), "user", ["centre_id"], unique=False)
     op.create_index(op.f("ix_user_push_token"), "user", ["push_token"], unique=False)
+    op.create_table(
+        "dose_log",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("medication_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("time", sa.LargeBinary(), nullable=False),
+        sa.Column("status", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_dose_log_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_dose_log")),
+    )
+    op.create_index(
+        op.f("ix_dose_log_user_id_medication_id"),
+        "dose_log",
+        ["user_id", "medication_id"],
+        unique=False,
+    )
+    op.create_table(
+        "health_record_version",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_number", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user.id"],
+            name=op.f("fk_health_record_version_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_health_record_version")),
+    )
+    op.create_index(
+        op.f("ix_health_record_version_user_id_change_number"),
+        "health_record_version",
+        ["user_id", "change_number"],
+        unique=True,
+    )
+    op.create_table(
+        "medication",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.LargeBinary(), nullable=False),
+        sa.Column("rxcui", sa.LargeBinary(), nullable=True),
+        sa.Column("dose", sa.LargeBinary(), nullable=False),
+        sa.Column("times", sa.LargeBinary(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_medication_date_order")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_medication_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_medication")),
+    )
     op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -159,10 +292,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
     )
     op.create_index(
+        op.f("ix_notification_created_at"),
+        "notification",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(op.f("ix_notification_target_id"), "notification", ["target_id"], unique=False)
+    op.create_index(
         op.f("ix_notification_user_id_created_at_id"),
         "notification",
         ["user_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_target_id"),
+        "notification",
+        ["user_id", "target_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
         "quote_request",
@@ -175,6 +323,9 @@ def upgrade() -> None:
         sa.Column("area_id", sa.String(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("centre_count", sa.Integer(), nullable=False),
+        sa.Column("offer_count", sa.Integer(), nullable=False),
+        sa.Column("attachment_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["area_id"], ["treatment_area.id"], name=op.f("fk_quote_request_area_id")
         ),
@@ -197,10 +348,45 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('open', 'offered')"),
     )
     op.create_index(
+        "ix_quote_request_not_ended",
+        "quote_request",
+        ["patient_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'offered', 'accepted')"),
+    )
+    op.create_index(
         op.f("ix_quote_request_patient_id_created_at_id"),
         "quote_request",
         ["patient_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("target_kind", sa.String(length=32), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(length=32), nullable=False),
+        sa.Column("text", sa.LargeBinary(), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["user.id"], name=op.f("fk_report_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_kind",
+            "target_id",
+            name=op.f("uq_report_reporter_id_target_kind_target_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_report_created_at"),
+        "report",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
         "thread",
@@ -209,12 +395,23 @@ def upgrade() -> None:
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("centre_id", sa.Uuid(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("patient_unread_count", sa.Integer(), nullable=False),
+        sa.Column("centre_unread_count", sa.Integer(), nullable=False),
+        sa.Column("is_blocked_by_patient", sa.Boolean(), nullable=False),
+        sa.Column("is_blocked_by_centre", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["centre_id"], ["centre.id"], name=op.f("fk_thread_centre_id")),
         sa.ForeignKeyConstraint(
             ["patient_id"], ["user.id"], name=op.f("fk_thread_patient_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_thread")),
         sa.UniqueConstraint("patient_id", "centre_id", name=op.f("uq_thread_patient_id_centre_id")),
+    )
+    op.create_index(
+        op.f("ix_thread_centre_id"),
+        "thread",
+        ["centre_id"],
+        unique=False,
+        postgresql_where=sa.text("centre_unread_count > 0"),
     )
     op.create_index(
         op.f("ix_thread_centre_id_last_message_at_id"),
@@ -240,6 +437,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_session")),
     )
     op.create_index(op.f("ix_user_session_user_id"), "user_session", ["user_id"], unique=False)
+    op.create_table(
+        "water_log",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("amount_ml", sa.Integer(), nullable=False),
+        sa.Column("logged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.CheckConstraint("amount_ml BETWEEN 1 AND 2000", name=op.f("ck_water_log_amount")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_water_log_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_water_log")),
+    )
     op.create_table(
         "access_log_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -291,6 +501,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_message_thread_id"),
+        "message",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_message_thread_id_sent_at_id"),
@@ -360,6 +577,7 @@ def upgrade() -> None:
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("access_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("latest_offer_id", sa.Uuid(), nullable=True),
         sa.Column("previewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
@@ -381,6 +599,12 @@ def upgrade() -> None:
         ["centre_id", "access_ends_at", "request_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_request_target_centre_id_responded_at"),
+        "request_target",
+        ["centre_id", "responded_at"],
+        unique=False,
+    )
     op.create_table(
         "appointment",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -395,9 +619,14 @@ def upgrade() -> None:
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("note", sa.LargeBinary(), nullable=False),
         sa.Column("status", sa.String(length=32), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closure_cause", sa.String(length=32), nullable=True),
+        sa.Column("cancel_reason", sa.LargeBinary(), nullable=True),
         sa.Column("decline_reason", sa.LargeBinary(), nullable=True),
         sa.Column("calendar_event_id", sa.String(), nullable=True),
         sa.Column("calendar_installation_id", sa.String(), nullable=True),
+        sa.Column("is_calendar_event_outdated", sa.Boolean(), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("service_id"), "="),
             (sa.text("tstzrange(starts_at, ends_at)"), "&&"),
@@ -437,6 +666,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_appointment_offer_id"), "appointment", ["offer_id"], unique=False)
     op.create_index(
+        op.f("ix_appointment_patient_id"),
+        "appointment",
+        ["patient_id"],
+        unique=False,
+        postgresql_where=sa.text("is_calendar_event_outdated"),
+    )
+    op.create_index(
         op.f("ix_appointment_patient_id_starts_at_id"),
         "appointment",
         ["patient_id", "starts_at", "id"],
@@ -447,6 +683,13 @@ def upgrade() -> None:
         "appointment",
         ["replaces_appointment_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_appointment_requested",
+        "appointment",
+        ["centre_id", "starts_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'requested'"),
     )
     op.create_table(
         "attachment",
