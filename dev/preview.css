@@ -7,3 +7,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout, as on a phone. Without one, its list loses its position. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

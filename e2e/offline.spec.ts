@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
 import { bookFirstSlot } from './support/appointments';
+import { getButton, pressButton } from './support/buttons';
 import { createConversation, postMessage } from './support/messages';
-import { restartOffline } from './support/offline';
+import { reconnect, restartOffline } from './support/offline';
 import { DENTAL_COMPLAINT, sendDentalRequest } from './support/requests';
 import { expect, test } from './support/test';
 
@@ -50,4 +51,20 @@ test('a centre’s lists open from the cache after a cold start offline', async 
 
   await expectTabContent(page, contentByTab);
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+});
+
+test('a centre reads a listed request offline, and can reply after reconnecting', async ({
+  page,
+}) => {
+  const { staff } = await createHistory();
+  await openApp(page, staff);
+  await getButton(page, /molar/).waitFor();
+  await restartOffline(page);
+
+  await pressButton(page, /molar/);
+
+  await expect(page.getByText(/^Connect to the internet to see the files/)).toBeVisible();
+  await expect(page.getByText(DENTAL_COMPLAINT).last()).toBeVisible();
+  await reconnect(page);
+  await expect(getButton(page, 'Make an offer')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_REQUEST_FILE_COUNT } from '@/constants/requests';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { showToast } from '@/context/toast';
-import { toApiError } from '@/services/api/errors';
+import { ApiError, toApiError } from '@/services/api/errors';
 import type { LocalFile } from '@/types/media';
 import type { DraftFile } from '@/types/requestDraft';
 import { isLocalFile } from '@/utils/requestDraft';
@@ -38,9 +38,11 @@ export function useDraftUploads() {
       setProgressById((current) => ({ ...current, [file.id]: fraction }));
     onProgress(0);
     try {
-      const { id: attachmentId } = await localFiles.withTemporaryFile(file, (temporaryFile) =>
+      const { id: attachmentId, kind } = await localFiles.withTemporaryFile(file, (temporaryFile) =>
         uploadAttachment(temporaryFile, { onProgress, signal }),
       );
+      // The server types a file by its content, and takes audio because messages need it.
+      if (kind === 'audio') throw new ApiError('unsupported_file', 'A request takes no audio', 415);
       const { files, clientId } = getDraft();
       editDraft({
         clientId,

@@ -1,8 +1,21 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { invalidateOperations } from '@/services/api/invalidation';
-import { cursorPagination } from '@/services/api/pagination';
-import { getInboxRequest, type InboxDetail, type InboxSegment } from '@/types/generated';
+import { cursorPagination, flattenPages } from '@/services/api/pagination';
+import {
+  getInboxRequest,
+  type InboxDetail,
+  type InboxItem,
+  type InboxSegment,
+  type ListInboxResponse,
+} from '@/types/generated';
 import {
   countInboxOptions,
   declineRequestMutation,
@@ -42,6 +55,18 @@ export function useInboxRequest(requestId: string) {
     gcTime: 0,
     meta: { persist: false },
   });
+}
+
+/** The request's row in the most recently fetched segment that has it, which exists offline too. */
+export function useListedInboxRequest(requestId: string): InboxItem | undefined {
+  const queryClient = useQueryClient();
+  const getUpdatedAt = (queryKey: QueryKey) =>
+    queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  return queryClient
+    .getQueriesData<InfiniteData<ListInboxResponse>>({ queryKey: [{ _id: 'listInbox' }] })
+    .sort(([a], [b]) => getUpdatedAt(b) - getUpdatedAt(a))
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find(({ id }) => id === requestId);
 }
 
 function useInvalidateInbox() {

@@ -11,6 +11,11 @@ export function useRequestDraft(): RequestDraft {
   return useStore(getRequestDraftStore(useAccountStorage()));
 }
 
+/** Re-renders only when the selected value changes, not on every keystroke of the complaint. */
+export function useDraftValue<Value>(select: (draft: RequestDraft) => Value): Value {
+  return useStore(getRequestDraftStore(useAccountStorage()), select);
+}
+
 export function useIsDraftRestored(): boolean {
   const { persist } = getRequestDraftStore(useAccountStorage());
   return useSyncExternalStore(persist.onFinishHydration, persist.hasHydrated);

@@ -7,11 +7,11 @@ import {
   Badge,
   Chip,
   ChipGroup,
+  DebouncedSearchField,
   EmptyState,
   OptionCard,
   QueryList,
   RatingSummary,
-  SearchField,
   SkeletonList,
 } from '@/components/ui';
 import { MAX_SEARCH_LENGTH } from '@/constants/centres';
@@ -19,11 +19,8 @@ import { MAX_REQUEST_CENTRE_COUNT } from '@/constants/requests';
 import { showToast } from '@/context/toast';
 import { useCentreFormat } from '@/hooks/useCentreFormat';
 import { useCentreSearch } from '@/hooks/useCentreSearch';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { CentreCard } from '@/types/generated';
 import type { CentreChoice } from '@/types/requestDraft';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 interface CentrePickerProps {
   areaId: string;
@@ -43,9 +40,8 @@ export function CentrePicker({
   onChange,
 }: CentrePickerProps) {
   const { t } = useTranslation(['newRequest', 'errors']);
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
-  const centres = useCentreSearch({ areaId, query });
+  const [query, setQuery] = useState('');
+  const centres = useCentreSearch({ areaId, query: query || undefined });
   const isSelected = (centreId: string) => selection.some(({ id }) => id === centreId);
 
   function toggleCentre({ id, name, areaIds }: CentreChoice) {
@@ -66,11 +62,10 @@ export function CentrePicker({
       header={
         <>
           {heading}
-          <SearchField
+          <DebouncedSearchField
             placeholder={t('centres.search')}
             maxLength={MAX_SEARCH_LENGTH}
-            value={searchText}
-            onChangeText={setSearchText}
+            onSearch={setQuery}
           />
           <LocationPrompt />
           {unlistedSelection.length > 0 && (

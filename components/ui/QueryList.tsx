@@ -12,12 +12,13 @@ import { SkeletonList } from './Skeleton';
 
 /** The share of the list's height in which an empty or error state is centred. */
 const fallbackHeightRatio = 0.8;
+const JOIN_RUNNING_FETCH = { cancelRefetch: false };
 
 interface QueryListProps<Item> {
   query: QueryState<InfiniteData<{ items: Item[] }>> & {
     hasNextPage: boolean;
     isFetchingNextPage: boolean;
-    fetchNextPage: () => Promise<unknown>;
+    fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
   };
   renderItem: (item: Item, index: number, items: Item[]) => ReactElement;
   empty: ReactElement;
@@ -41,9 +42,13 @@ export function QueryList<Item extends { id: string | number }>({
   const refreshControl = useRefreshControl(() => query.refetch());
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
-  const fetchNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
+  async function fetchNextPage() {
+    if (!query.hasNextPage) return;
+    // The list reports its end only once. During a refetch, the first call only waits for it.
+    if (query.isFetching && !query.isFetchingNextPage)
+      await query.fetchNextPage(JOIN_RUNNING_FETCH);
+    await query.fetchNextPage(JOIN_RUNNING_FETCH);
+  }
 
   return (
     <View style={styles.list} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>

@@ -8,6 +8,7 @@ export { Checkbox } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DayHeading } from './DayHeading';
+export { DebouncedSearchField } from './DebouncedSearchField';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';

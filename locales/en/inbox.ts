@@ -36,6 +36,7 @@ export const inbox = {
     acceptedNotice:
       'The patient accepted your offer. Their appointment request will appear in Calendar.',
     accessNotice: 'The patient can see when your centre opens this request or its files.',
+    offlineNotice: 'Connect to the internet to see the files and to reply.',
     ask: 'Ask a question',
     message: 'Message',
     makeOffer: 'Make an offer',

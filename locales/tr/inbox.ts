@@ -39,6 +39,7 @@ export const inbox: Translation<typeof english> = {
     closedMessage: 'Hastanın bilgileri ve dosyaları artık merkezinizle paylaşılmıyor.',
     acceptedNotice: 'Hasta teklifinizi kabul etti. Randevu talebi Takvim’de görünecek.',
     accessNotice: 'Hasta, bu talebi ve dosyalarını ne zaman açtığınızı görebilir.',
+    offlineNotice: 'Dosyaları görmek ve yanıt vermek için internete bağlanın.',
     ask: 'Soru sor',
     message: 'Mesaj yaz',
     makeOffer: 'Teklif ver',

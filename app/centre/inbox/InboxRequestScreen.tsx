@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttachmentGallery } from '@/components/attachments/AttachmentGallery';
@@ -15,11 +16,12 @@ import {
   QueryView,
   Row,
   Screen,
+  ScrollContent,
   SkeletonList,
   Text,
 } from '@/components/ui';
-import { useInboxRequest } from '@/hooks/useInbox';
-import type { InboxDetail } from '@/types/generated';
+import { useInboxRequest, useListedInboxRequest } from '@/hooks/useInbox';
+import type { InboxItem } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
 
 import { InboxRequestActions } from './InboxRequestActions';
@@ -27,9 +29,24 @@ import { InboxRequestActions } from './InboxRequestActions';
 export function InboxRequestScreen({ route }: ScreenProps<'InboxRequest'>) {
   const { t } = useTranslation('inbox');
   const query = useInboxRequest(route.params.requestId);
+  const listedRequest = useListedInboxRequest(route.params.requestId);
+  const header = <BackHeader title={t('detail.title')} />;
+
+  // Files and actions wait for the server, which checks the centre's access and logs the opening.
+  if (query.isPending && listedRequest?.hasAccess) {
+    return (
+      <Screen header={header}>
+        <ScrollContent>
+          <PatientContent request={listedRequest} />
+          {query.isPaused && <Notice tone="neutral" message={t('detail.offlineNotice')} />}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
   return (
     <Screen
-      header={<BackHeader title={t('detail.title')} />}
+      header={header}
       footer={query.data?.hasAccess && <InboxRequestActions request={query.data} />}
     >
       <QueryView query={query} skeleton={<SkeletonList count={1} lineCount={5} />}>
@@ -39,7 +56,9 @@ export function InboxRequestScreen({ route }: ScreenProps<'InboxRequest'>) {
               <Notice tone="success" message={t('detail.acceptedNotice')} />
             )}
             {request.hasAccess ? (
-              <PatientContent request={request} />
+              <PatientContent request={request}>
+                <AttachmentGallery attachments={request.attachments} />
+              </PatientContent>
             ) : (
               <EmptyState
                 tone="neutral"
@@ -68,7 +87,7 @@ export function InboxRequestScreen({ route }: ScreenProps<'InboxRequest'>) {
   );
 }
 
-function PatientContent({ request }: { request: InboxDetail }) {
+function PatientContent({ request, children }: PropsWithChildren<{ request: InboxItem }>) {
   const { t } = useTranslation('inbox');
   return (
     <Card>
@@ -79,7 +98,7 @@ function PatientContent({ request }: { request: InboxDetail }) {
         {t('detail.complaint')}
       </Text>
       <Text>{request.complaint}</Text>
-      <AttachmentGallery attachments={request.attachments} />
+      {children}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
@@ -7,6 +8,7 @@ import { pressButton } from '@/tests/buttons';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { COMPLAINT, createInboxDetail, createOffer, dentalArea } from '@/tests/requests';
 import { createStaff } from '@/tests/users';
+import { listInboxInfiniteOptions } from '@/types/generated/@tanstack/react-query.gen';
 
 import { InboxRequestScreen } from './InboxRequestScreen';
 import { InboxScreen } from './InboxScreen';
@@ -28,6 +30,15 @@ const closedRequest = createInboxDetail({
   complaint: null,
   allowedActions: [],
 });
+
+function CachedInbox({ children }: PropsWithChildren) {
+  const { queryKey } = listInboxInfiniteOptions({ query: { segment: 'new' } });
+  useQueryClient().setQueryData(queryKey, {
+    pages: [pageOf([createInboxDetail()])],
+    pageParams: [{}],
+  });
+  return children;
+}
 
 beforeEach(() => {
   stubApi({ 'GET /areas': pageOf([dentalArea]), 'GET /inbox/request-1': createInboxDetail() });
@@ -61,6 +72,16 @@ describe('a request', () => {
     await emitEvent({ type: 'request.status', requestId: 'request-1' });
 
     await screen.findByText('This request is closed');
+    expect(screen.queryByText(COMPLAINT)).toBeNull();
+  });
+
+  test('shows its listed complaint only until the server denies access', async () => {
+    stubApi({ 'GET /inbox/request-1': errorResponse(404, 'not_found') });
+    renderScreen(InboxRequestScreen, params, { ...options, wrapper: CachedInbox });
+    expect(screen.getByText(COMPLAINT)).toBeOnTheScreen();
+
+    await screen.findByText('This is no longer available.');
+
     expect(screen.queryByText(COMPLAINT)).toBeNull();
   });
 

@@ -6,16 +6,15 @@ import { LocationPrompt } from '@/components/centres/LocationPrompt';
 import {
   BackHeader,
   Button,
+  DebouncedSearchField,
   EmptyState,
   QueryList,
   Row,
   Screen,
-  SearchField,
 } from '@/components/ui';
 import { MAX_COMPARED_CENTRES, MAX_SEARCH_LENGTH, MIN_COMPARED_CENTRES } from '@/constants/centres';
 import { showToast } from '@/context/toast';
 import { useCentreSearch } from '@/hooks/useCentreSearch';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOrigin } from '@/hooks/useOrigin';
 import type { CentreSort } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
@@ -23,16 +22,14 @@ import type { ScreenProps } from '@/types/navigation';
 import { type Filters, SearchFilters } from './SearchFilters';
 import { SortHeader } from './SortHeader';
 
-const TYPING_DEBOUNCE_MS = 250;
-
 export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSearch'>) {
   const { t } = useTranslation('centres');
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
+  const [resetCount, setResetCount] = useState(0);
   const [filters, setFilters] = useState<Filters>({ areaId: route.params?.areaId });
   const [preferredSort, setPreferredSort] = useState<CentreSort>('distance');
   const [comparedIds, setComparedIds] = useState<string[]>([]);
   const { origin, request: requestOrigin } = useOrigin();
-  const query = useDebouncedValue(searchText.trim(), TYPING_DEBOUNCE_MS);
   const sort = preferredSort === 'distance' && !origin ? 'city' : preferredSort;
   const criteria = { ...filters, query, sort };
   const results = useCentreSearch(criteria);
@@ -54,7 +51,8 @@ export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSea
   }
 
   function clearSearch() {
-    setSearchText('');
+    setResetCount(resetCount + 1);
+    setQuery('');
     setFilters({});
   }
 
@@ -78,12 +76,12 @@ export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSea
       footer={footer}
       header={
         <BackHeader title={t('search.title')}>
-          <SearchField
+          <DebouncedSearchField
+            key={resetCount}
             placeholder={t('search.placeholder')}
-            value={searchText}
             maxLength={MAX_SEARCH_LENGTH}
-            autoFocus={!route.params?.areaId}
-            onChangeText={setSearchText}
+            autoFocus={!route.params?.areaId && resetCount === 0}
+            onSearch={setQuery}
           />
           <SearchFilters filters={filters} onChange={setFilters} />
         </BackHeader>

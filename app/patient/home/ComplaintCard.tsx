@@ -1,40 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
-import { HeroGradient, Icon, Stack, Text, Touchable } from '@/components/ui';
+import { EmergencyBanner } from '@/components/emergency/EmergencyBanner';
+import { HeroGradient, IconButton, Stack, Text } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/dimensions';
-import { createStyleHook } from '@/context/theme';
-import { useRequestDraft } from '@/hooks/useRequestDraft';
+import { maxFontScales, textStyles } from '@/constants/typography';
+import { createStyleHook, usePalette } from '@/context/theme';
+import { useDraftActions, useDraftValue, useIsDraftRestored } from '@/hooks/useRequestDraft';
+import { hasDraftContent } from '@/utils/requestDraft';
 
-/** Opens New Request, and shows the draft that is waiting there. */
+/** Edits the complaint of the New Request draft, and opens the wizard at the draft's step. */
 export function ComplaintCard() {
   const { t } = useTranslation('home');
   const styles = useStyles();
+  const palette = usePalette();
   const navigation = useNavigation();
-  const draftText = useRequestDraft().complaint.trim();
-  const title = t(draftText ? 'resume' : 'describe');
+  const isDraftRestored = useIsDraftRestored();
+  const complaint = useDraftValue((draft) => draft.complaint);
+  const isResumable = useDraftValue(
+    (draft) => hasDraftContent(draft) && draft.step !== 'complaint',
+  );
+  const { getDraft, editDraft, resetDraft } = useDraftActions();
+  const title = t(isResumable ? 'resume' : 'describe');
+  const openWizard = () => navigation.navigate('NewRequest');
+
+  function changeComplaint(text: string) {
+    // Changed text has to be matched again. An empty draft may still hold an old area or centre.
+    if (hasDraftContent(getDraft())) editDraft({ complaint: text, step: 'complaint' });
+    else void resetDraft({ complaint: text });
+  }
+
   return (
-    <Touchable aria-label={title} onPress={() => navigation.navigate('NewRequest')}>
+    <>
       <HeroGradient style={styles.hero}>
         <Stack gap="xxs">
           <Text variant="section" color="onHero">
             {title}
           </Text>
           <Text variant="metadata" color="onHeroMuted">
-            {t(draftText ? 'resumeDetail' : 'describeDetail')}
+            {t(isResumable ? 'resumeDetail' : 'describeDetail')}
           </Text>
         </Stack>
         <View style={styles.box}>
-          <Text color={draftText ? 'text' : 'muted'} numberOfLines={1}>
-            {draftText || t('placeholder')}
-          </Text>
-          <View style={styles.arrow}>
-            <Icon name="arrow-forward" color="onAccent" />
-          </View>
+          <TextInput
+            aria-label={t('describe')}
+            placeholder={t('placeholder')}
+            placeholderTextColor={palette.muted}
+            cursorColor={palette.accent}
+            maxFontSizeMultiplier={maxFontScales.text}
+            returnKeyType="next"
+            readOnly={!isDraftRestored}
+            value={complaint}
+            onChangeText={changeComplaint}
+            onSubmitEditing={openWizard}
+            style={styles.input}
+          />
+          <IconButton icon="arrow-forward" variant="primary" label={title} onPress={openWizard} />
         </View>
       </HeroGradient>
-    </Touchable>
+      <EmergencyBanner compact text={complaint} />
+    </>
   );
 }
 
@@ -43,20 +69,16 @@ const useStyles = createStyleHook((palette) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    paddingLeft: spacing.lg,
-    paddingRight: 6,
+    padding: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: palette.surface,
   },
-  arrow: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.segment,
-    backgroundColor: palette.accent,
+  input: {
+    ...textStyles.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    color: palette.text,
   },
 }));

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { MAX_COMPLAINT_LENGTH, MIN_COMPLAINT_LENGTH } from '@/constants/requests';
 import { useMatchComplaint } from '@/hooks/useMatch';
-import { useDraftActions, useRequestDraft } from '@/hooks/useRequestDraft';
+import { useDraftActions, useDraftValue } from '@/hooks/useRequestDraft';
 import { toApiError } from '@/services/api/errors';
 import type { SuggestedArea } from '@/types/generated';
 import { isValidComplaint } from '@/utils/requestDraft';
@@ -29,12 +29,12 @@ const TIPS = [
 
 export function ComplaintStep() {
   const { t } = useTranslation('newRequest');
-  const { complaint, areaId, suggestions } = useRequestDraft();
-  const { editDraft } = useDraftActions();
+  const isValid = useDraftValue((draft) => isValidComplaint(draft.complaint));
+  const { getDraft, editDraft } = useDraftActions();
   const match = useMatchComplaint();
-  const length = countCodePoints(complaint);
 
   function showAreas(newSuggestions: SuggestedArea[]) {
+    const { areaId, suggestions } = getDraft();
     // An area that the previous match preselected is replaced; the patient's own choice is kept.
     const isOwnChoice = areaId !== null && areaId !== suggestions[0]?.areaId;
     editDraft({
@@ -46,7 +46,7 @@ export function ComplaintStep() {
 
   function matchComplaint() {
     match.mutate(
-      { body: { text: complaint } },
+      { body: { text: getDraft().complaint } },
       {
         onSuccess: showAreas,
         onError(error) {
@@ -62,7 +62,7 @@ export function ComplaintStep() {
         <Button
           icon="sparkles"
           label={t('complaint.match')}
-          disabled={!isValidComplaint(complaint)}
+          disabled={!isValid}
           loading={match.isPending}
           onPress={matchComplaint}
         />
@@ -70,28 +70,7 @@ export function ComplaintStep() {
     >
       <ScrollContent>
         <StepHeading title={t('complaint.heading')} description={t('complaint.description')} />
-        <EmergencyBanner compact text={complaint} />
-        <TextField
-          multiline
-          hideLabel
-          autoFocus={length === 0}
-          readOnly={match.isPending}
-          label={t('complaint.label')}
-          placeholder={t('complaint.placeholder')}
-          value={complaint}
-          onChangeText={(text) => editDraft({ complaint: text })}
-          characterLimit={MAX_COMPLAINT_LENGTH}
-          hint={
-            length > 0 && length < MIN_COMPLAINT_LENGTH
-              ? t('complaint.remaining', { count: MIN_COMPLAINT_LENGTH - length })
-              : undefined
-          }
-          error={
-            length > MAX_COMPLAINT_LENGTH
-              ? t('complaint.tooLong', { limit: MAX_COMPLAINT_LENGTH })
-              : undefined
-          }
-        />
+        <ComplaintField readOnly={match.isPending} />
         <Card>
           <Text variant="cardTitle">{t('complaint.tipsTitle')}</Text>
           {TIPS.map(({ key, icon, tone }) => (
@@ -105,5 +84,38 @@ export function ComplaintStep() {
         </Card>
       </ScrollContent>
     </StepFrame>
+  );
+}
+
+function ComplaintField({ readOnly }: { readOnly: boolean }) {
+  const { t } = useTranslation('newRequest');
+  const complaint = useDraftValue((draft) => draft.complaint);
+  const { editDraft } = useDraftActions();
+  const length = countCodePoints(complaint);
+  return (
+    <>
+      <EmergencyBanner compact text={complaint} />
+      <TextField
+        multiline
+        hideLabel
+        autoFocus={length < MIN_COMPLAINT_LENGTH}
+        readOnly={readOnly}
+        label={t('complaint.label')}
+        placeholder={t('complaint.placeholder')}
+        value={complaint}
+        onChangeText={(text) => editDraft({ complaint: text })}
+        characterLimit={MAX_COMPLAINT_LENGTH}
+        hint={
+          length > 0 && length < MIN_COMPLAINT_LENGTH
+            ? t('complaint.remaining', { count: MIN_COMPLAINT_LENGTH - length })
+            : undefined
+        }
+        error={
+          length > MAX_COMPLAINT_LENGTH
+            ? t('complaint.tooLong', { limit: MAX_COMPLAINT_LENGTH })
+            : undefined
+        }
+      />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useDraftUploads } from '@/hooks/useDraftFiles';
-import { useIsDraftRestored, useRequestDraft } from '@/hooks/useRequestDraft';
+import { useDraftValue, useIsDraftRestored } from '@/hooks/useRequestDraft';
 import { useSendRequest } from '@/hooks/useSendRequest';
 import type { RequestDetail } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
@@ -38,7 +38,8 @@ export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'
 }
 
 function CurrentStep({ onSent }: { onSent: (request: RequestDetail) => void }) {
-  const { step, areaId } = useRequestDraft();
+  const step = useDraftValue((draft) => draft.step);
+  const areaId = useDraftValue((draft) => draft.areaId);
   const uploads = useDraftUploads();
   const sending = useSendRequest(uploads, onSent);
 

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { ActionSheet, BackHeader, IconButton, Screen, WizardProgress } from '@/components/ui';
 import { REQUEST_STEPS } from '@/constants/requests';
-import { useDraftActions, useRequestDraft } from '@/hooks/useRequestDraft';
+import { useDraftActions, useDraftValue } from '@/hooks/useRequestDraft';
 import { useStepBack } from '@/hooks/useStepBack';
 import { hasDraftContent } from '@/utils/requestDraft';
 
@@ -13,11 +13,11 @@ import { hasDraftContent } from '@/utils/requestDraft';
 export function StepFrame({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
   const { t } = useTranslation(['newRequest', 'common']);
   const navigation = useNavigation();
-  const draft = useRequestDraft();
-  const { setStep, resetDraft } = useDraftActions();
+  const step = useDraftValue((draft) => draft.step);
+  const { getDraft, setStep, resetDraft } = useDraftActions();
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
-  const stepIndex = REQUEST_STEPS.indexOf(draft.step);
+  const stepIndex = REQUEST_STEPS.indexOf(step);
   const previousStep = REQUEST_STEPS[stepIndex - 1];
 
   const leaveWizard = () => setIsLeaving(true);
@@ -30,7 +30,7 @@ export function StepFrame({ footer, children }: PropsWithChildren<{ footer: Reac
 
   function confirmLeaving() {
     Keyboard.dismiss();
-    if (hasDraftContent(draft)) setIsLeaveSheetOpen(true);
+    if (hasDraftContent(getDraft())) setIsLeaveSheetOpen(true);
     else leaveWizard();
   }
 
@@ -43,7 +43,7 @@ export function StepFrame({ footer, children }: PropsWithChildren<{ footer: Reac
       <WizardProgress
         step={stepIndex + 1}
         stepCount={REQUEST_STEPS.length}
-        label={t(`steps.${draft.step}`)}
+        label={t(`steps.${step}`)}
       />
     </BackHeader>
   );
@@ -69,7 +69,7 @@ export function StepFrame({ footer, children }: PropsWithChildren<{ footer: Reac
             onPress() {
               leaveWizard();
               // The step is kept, so that this component stays mounted until it has navigated.
-              void resetDraft({ step: draft.step, areaId: draft.areaId });
+              void resetDraft({ step, areaId: getDraft().areaId });
             },
           },
         ]}

@@ -116,6 +116,14 @@ test.each([
   expect(deviceServices.controls.files.size).toBe(0);
 });
 
+test('audio named as a photo is removed, with a toast', async () => {
+  const body = JSON.stringify({ id: 'attachment-1', kind: 'audio' });
+  jest.mocked(deviceServices.uploader.uploadFile).mockResolvedValue({ status: 201, body });
+  await attachPhoto();
+  await screen.findByText(/isn’t a photo or a PDF/);
+  expect(deviceServices.controls.files.size).toBe(0);
+});
+
 test('a file whose upload lost the connection is kept for a retry', async () => {
   jest.mocked(deviceServices.uploader.uploadFile).mockRejectedValueOnce(new Error('reset'));
   await attachPhoto();
