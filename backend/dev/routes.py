@@ -8,6 +8,7 @@ from fastapi import APIRouter
 from dev.appointment_factory import build_appointment
 from dev.factories import build_centre, build_service
 from dev.fakes import CapturingMailer
+from dev.long_history import insert_booked_centres, insert_requests, insert_threads
 from esen.errors import NotFoundError
 from esen.models.appointments import AppointmentStatus
 from esen.models.centres import Service
@@ -35,6 +36,13 @@ class TestCentre(Schema):
 class EndedVisitCreation(Schema):
     patient_id: UUID
     service_id: UUID
+
+
+class LongHistoryCreation(Schema):
+    patient_id: UUID
+    centre_id: UUID
+    row_count: int
+    message_count: int
 
 
 @router.get("/mailbox")
@@ -67,3 +75,12 @@ async def create_ended_visit(body: EndedVisitCreation, transaction: TransactionD
     visit = build_appointment(patient, service, starts_at, AppointmentStatus.CONFIRMED)
     await transaction.insert(visit)
     return visit.id
+
+
+@router.post("/long-histories")
+async def create_long_history(body: LongHistoryCreation, transaction: TransactionDep) -> UUID:
+    """More rows than the API's limits allow. Returns the id of the long thread."""
+    patient = await transaction.session.get_one(User, body.patient_id)
+    await insert_requests(transaction, patient, body.centre_id, body.row_count)
+    centres = await insert_booked_centres(transaction, patient, body.row_count)
+    return await insert_threads(transaction, patient, centres, body.message_count)

@@ -12,6 +12,8 @@ import { MessageSkeleton } from './MessageSkeleton';
 
 /** Within this distance of the newest message, the list follows new ones. */
 const FOLLOW_DISTANCE = 160;
+/** In viewport heights. Every mounted row renders again when a message arrives. */
+const WINDOW_SIZE = 7;
 
 interface MessageListProps extends ReturnType<typeof useMessages> {
   threadId: string;
@@ -60,6 +62,7 @@ export function MessageList({ threadId, query, messages, onReport }: MessageList
           autoscrollToTopThreshold: FOLLOW_DISTANCE,
         }}
         initialNumToRender={15}
+        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
