@@ -1,5 +1,5 @@
 /** Turkey's 81 provinces, in Turkish collation order. */
-export const provinces = [
+export const PROVINCES = [
   'Adana',
   'Adıyaman',
   'Afyonkarahisar',
@@ -83,4 +83,4 @@ export const provinces = [
   'Zonguldak',
 ];
 
-export const largestProvinces = ['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya'];
+export const LARGEST_PROVINCES = ['İstanbul', 'Ankara', 'İzmir', 'Bursa', 'Antalya'];

@@ -4,7 +4,6 @@ import { create } from 'zustand';
 import { createSessionStorage, type SessionStorage } from '@/services/sessionStorage';
 import type { Session, User } from '@/types/session';
 
-import { useAccountDataStore } from './accountDataStore';
 import { useConsentSheet } from './consentSheetStore';
 import { useDeviceServices, useEncryptedStorage } from './DeviceServicesContext';
 
@@ -51,9 +50,8 @@ function createSessionActions(storage: SessionStorage) {
       await storage.expireSession(session.user.id);
     },
     async endSession(): Promise<void> {
-      const { entries } = useAccountDataStore.getState();
       setSession(null);
-      await Promise.all([storage.clearSession(), ...entries.map((entry) => entry.clear?.())]);
+      await storage.clearSession();
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { clockRefetchIntervalMs } from '@/constants/appointments';
+import { CLOCK_REFETCH_INTERVAL_MS } from '@/constants/appointments';
 import { invalidateOperations } from '@/services/api/invalidation';
 import { cursorPagination, flattenPages } from '@/services/api/pagination';
 import type { AppointmentSegment, AppointmentView } from '@/types/generated';
@@ -51,7 +51,7 @@ export function useAppointment(appointmentId: string) {
     ...getAppointmentOptions({ path: { appointment_id: appointmentId } }),
     initialData: () => findListedAppointment(queryClient, appointmentId),
     initialDataUpdatedAt: 0,
-    refetchInterval: clockRefetchIntervalMs,
+    refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
   });
 }
 

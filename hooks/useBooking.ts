@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { clockRefetchIntervalMs } from '@/constants/appointments';
+import { CLOCK_REFETCH_INTERVAL_MS } from '@/constants/appointments';
 import {
   getBookingOptionsOptions,
   listSlotsOptions,
@@ -9,20 +9,20 @@ import {
 
 import { useAppointmentCacheUpdate } from './useAppointments';
 
-const liveQueryOptions = { staleTime: 0, meta: { persist: false } };
+const LIVE_QUERY_OPTIONS = { staleTime: 0, meta: { persist: false } };
 
 export function useBookingOptions(centreId: string, offerId?: string) {
   return useQuery({
     ...getBookingOptionsOptions({ path: { centre_id: centreId }, query: { offerId } }),
-    ...liveQueryOptions,
+    ...LIVE_QUERY_OPTIONS,
   });
 }
 
 export function useSlots(serviceId: string, replacesAppointmentId?: string) {
   return useQuery({
     ...listSlotsOptions({ path: { service_id: serviceId }, query: { replacesAppointmentId } }),
-    ...liveQueryOptions,
-    refetchInterval: clockRefetchIntervalMs,
+    ...LIVE_QUERY_OPTIONS,
+    refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
   });
 }
 

@@ -13,10 +13,11 @@ import type { AppointmentView } from '@/types/generated';
 
 import { useAppointmentCacheUpdate } from './useAppointments';
 import { useErrorToast } from './useErrorToast';
+import { useOpenSettingsAction } from './useOpenSettingsAction';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
 /** The user can change the calendar, or its permission, while the app is in the background. */
-const deviceQueryOptions = { staleTime: 0, meta: { persist: false } };
+const DEVICE_QUERY_OPTIONS = { staleTime: 0, meta: { persist: false } };
 
 export function useCalendarContext(): () => Promise<CalendarContext> {
   const { t } = useTranslation('appointments');
@@ -35,13 +36,14 @@ export function useCalendarEventLocation(appointment: AppointmentView) {
     queryKey: ['calendarEventLocation', appointment.id, appointment.calendarEventId],
     queryFn: async () => locateEvent(await loadContext(), appointment),
     networkMode: 'always',
-    ...deviceQueryOptions,
+    ...DEVICE_QUERY_OPTIONS,
   }).data;
 }
 
 export function useAddToCalendar(appointmentId: string) {
-  const { t } = useTranslation(['appointments', 'common']);
-  const { calendar, links } = useDeviceServices();
+  const { t } = useTranslation('appointments');
+  const { calendar } = useDeviceServices();
+  const settingsAction = useOpenSettingsAction();
   const loadContext = useCalendarContext();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => addEvent(await loadContext(), appointmentId),
@@ -54,8 +56,7 @@ export function useAddToCalendar(appointmentId: string) {
 
   async function addToCalendar(): Promise<void> {
     if ((await calendar.requestPermission()) === 'granted') return mutate();
-    const action = { label: t('common:openSettings'), onPress: () => void links.openAppSettings() };
-    showToast(t('calendarEvent.denied'), { tone: 'error', action });
+    showToast(t('calendarEvent.denied'), { tone: 'error', action: settingsAction });
   }
   return { addToCalendar, isPending };
 }
@@ -66,7 +67,7 @@ export function useCalendarEventSync(): void {
   const { refetch } = useQuery({
     queryKey: ['calendarEventSync'],
     queryFn: async () => reconcileEvents(await loadContext()),
-    ...deviceQueryOptions,
+    ...DEVICE_QUERY_OPTIONS,
   });
   useRealtimeEvent('appointment.status', () => refetch());
 }

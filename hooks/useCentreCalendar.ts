@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { clockRefetchIntervalMs } from '@/constants/appointments';
+import { CLOCK_REFETCH_INTERVAL_MS } from '@/constants/appointments';
 import { showToast } from '@/context/toast';
 import { cursorPagination } from '@/services/api/pagination';
 import {
@@ -28,7 +28,7 @@ export type StaffDecision =
 export function useCalendarWeek(date?: string) {
   return useQuery({
     ...getCalendarWeekOptions({ query: { date } }),
-    refetchInterval: clockRefetchIntervalMs,
+    refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
   });
 }
 
@@ -37,7 +37,7 @@ export function useDayAppointments(date: string) {
     ...listDayAppointmentsInfiniteOptions({ query: { date } }),
     ...cursorPagination,
     initialPageParam: { query: { date } },
-    refetchInterval: clockRefetchIntervalMs,
+    refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
   });
 }
 

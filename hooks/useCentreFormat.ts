@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import type { CentreOpenState, CentreService, CentreTime } from '@/types/generated';
@@ -7,8 +8,6 @@ import { formatPriceRange } from '@/utils/money';
 import { useLanguage } from './useLanguage';
 
 type ServicePrice = Pick<CentreService, 'priceMin' | 'priceMax' | 'currency'>;
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Formatters for a centre's figures, in the current language. */
 export function useCentreFormat() {
@@ -34,7 +33,7 @@ export function useCentreFormat() {
     if (minuteCount <= 55) return `~${formatMinutes(Math.max(Math.ceil(minuteCount / 5), 1) * 5)}`;
     const hours = Math.round(minuteCount / 60);
     if (hours < 24) return `~${t('hours', { hours })}`;
-    return `~${t('days', { count: Math.round(minuteCount / MINUTES_PER_DAY) })}`;
+    return `~${t('days', { count: Math.round(minuteCount / minutesInDay) })}`;
   }
 
   function formatServicePrice({ priceMin, priceMax, currency }: ServicePrice): string {

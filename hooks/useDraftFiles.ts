@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -120,17 +120,4 @@ export function useAddDraftFiles({ uploadFile }: DraftUploads) {
   });
 
   return { addFiles: addition.mutate, isAdding: addition.isPending, startUpload };
-}
-
-/** Decrypts a local photo into memory. */
-export function useDraftPhotoUri(file: DraftFile): string | undefined {
-  const { files: localFiles } = useAccountStorage();
-  return useQuery({
-    queryKey: ['draftPhoto', file.id],
-    queryFn: () => localFiles.readDataUri(file),
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-    meta: { persist: false },
-  }).data;
 }

@@ -5,6 +5,8 @@ import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { showToast } from '@/context/toast';
 import type { LocalFile } from '@/types/media';
 
+import { useOpenSettingsAction } from './useOpenSettingsAction';
+
 export type FileSource = 'camera' | 'library' | 'document';
 
 /**
@@ -12,16 +14,15 @@ export type FileSource = 'camera' | 'library' | 'document';
  * A denied camera, an unreadable file or an oversized one is explained in a toast.
  */
 export function useFilePicker() {
-  const { t } = useTranslation(['attachments', 'common']);
-  const { mediaPicker, fileSystem, links } = useDeviceServices();
+  const { t } = useTranslation('attachments');
+  const { mediaPicker, fileSystem } = useDeviceServices();
+  const settingsAction = useOpenSettingsAction();
 
   async function openPicker(source: FileSource, selectionLimit: number): Promise<LocalFile[]> {
     if (source === 'library') return mediaPicker.pickPhotos(selectionLimit);
     if (source === 'document') return mediaPicker.pickPdfs({ allowsMultiple: selectionLimit > 1 });
     if ((await mediaPicker.requestCameraPermission()) === 'granted') return mediaPicker.takePhoto();
-    showToast(t('cameraDenied'), {
-      action: { label: t('common:openSettings'), onPress: () => void links.openAppSettings() },
-    });
+    showToast(t('cameraDenied'), { action: settingsAction });
     return [];
   }
 

@@ -7,7 +7,7 @@ import { createTombstone, getRecordsInState } from '@/services/sync/healthData';
 import { syncHealthRecords } from '@/services/sync/healthSync';
 import type { HealthRecord } from '@/types/health';
 
-import { useAccountData } from './useAccountData';
+import { useReportUnsyncedRecords } from './useUnsyncedRecords';
 import { useHealthState, useSaveHealthRecords } from './useHealthRecords';
 
 const RETRY_INTERVAL_MS = 30_000;
@@ -34,7 +34,7 @@ export function useHealthSync(): void {
   const hasUnsyncedRecords = useHealthState(({ data }) =>
     Object.values(data.entries).some(({ syncState }) => syncState !== 'synced'),
   );
-  useAccountData({ hasUnsyncedRecords });
+  useReportUnsyncedRecords(hasUnsyncedRecords);
 
   useEffect(() => {
     // A sync in progress sends the new records before it ends.

@@ -1,12 +1,11 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { invalidateOperations } from '@/services/api/invalidation';
 import { cursorPagination } from '@/services/api/pagination';
 import {
   countUnreadNotificationsOptions,
-  countUnreadNotificationsQueryKey,
   listNotificationsInfiniteOptions,
-  listNotificationsQueryKey,
   markNotificationsReadMutation,
 } from '@/types/generated/@tanstack/react-query.gen';
 
@@ -26,11 +25,7 @@ export function useUnreadNotificationCount(): number {
 export function useInvalidateNotifications() {
   const queryClient = useQueryClient();
   return useCallback(
-    () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: listNotificationsQueryKey() }),
-        queryClient.invalidateQueries({ queryKey: countUnreadNotificationsQueryKey() }),
-      ]),
+    () => invalidateOperations(queryClient, 'listNotifications', 'countUnreadNotifications'),
     [queryClient],
   );
 }

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DEFAULT_CURRENCY } from '@/constants/money';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { showToast } from '@/context/toast';
 import type { InboxDetail } from '@/types/generated';
 import { formatAmount } from '@/utils/money';
-import { createOfferSchema } from '@/utils/offerForm';
+import { createOfferSchema } from '@/utils/schemas/offers';
 
 import { useSendOffer } from './useInbox';
 import { useLanguage } from './useLanguage';
@@ -26,7 +27,7 @@ export function useOfferForm({ id: requestId, offer }: InboxDetail) {
     resolver: zodResolver(createOfferSchema(t)),
     mode: 'onTouched',
     defaultValues: {
-      currency: offer?.currency ?? 'TRY',
+      currency: offer?.currency ?? DEFAULT_CURRENCY,
       priceMin: offer ? formatAmount(offer.priceMin, language) : '',
       priceMax: offer ? formatAmount(offer.priceMax, language) : '',
       inclusionIds: offer?.inclusionIds ?? [],

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useOutbox } from '@/context/OutboxProvider';
-import type { LocalFile, StoredFile } from '@/types/media';
+import type { LocalFile } from '@/types/media';
 import type { OutboxMessage } from '@/types/messages';
 
 import { useErrorToast } from './useErrorToast';
@@ -44,17 +43,4 @@ export function useOutboxActions(threadId: string) {
     retryMessages: () => outbox.retryThread(threadId),
     deleteMessage: (clientId: string) => outbox.remove(clientId).catch(showError),
   };
-}
-
-/** A queued photo, decrypted into memory for as long as it is on screen. */
-export function useQueuedPhotoUri(file: StoredFile): string | undefined {
-  const { files } = useAccountStorage();
-  return useQuery({
-    queryKey: ['queuedPhoto', file.id],
-    queryFn: () => files.readDataUri(file),
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
-    meta: { persist: false },
-  }).data;
 }

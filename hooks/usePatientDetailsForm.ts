@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createPatientDetailsSchema } from '@/utils/accountSchemas';
+import { createPatientDetailsSchema } from '@/utils/schemas/account';
 
 import { useCurrentUser } from './useSession';
 

@@ -17,7 +17,7 @@ import { formatDate } from '@/utils/dates';
 import { useLanguage } from './useLanguage';
 import { useCurrentUser, useSetCurrentUser } from './useSession';
 
-const exportPath: ExportMyDataData['url'] = '/me/export';
+const EXPORT_PATH: ExportMyDataData['url'] = '/me/export';
 
 export function useConsentStatus() {
   const { t } = useTranslation('privacy');
@@ -61,7 +61,13 @@ export function useRevokeAccess() {
   return useMutation({
     ...revokeCentreAccessMutation(),
     onSuccess: () =>
-      invalidateOperations(queryClient, 'listAccessGrants', 'listRequests', 'getRequest'),
+      invalidateOperations(
+        queryClient,
+        'listAccessGrants',
+        'listRequests',
+        'countRequests',
+        'getRequest',
+      ),
   });
 }
 
@@ -71,7 +77,7 @@ export function useExportData() {
   return useMutation({
     async mutationFn(name: string) {
       assertOnline();
-      const url = resolveApiUrl(exportPath);
+      const url = resolveApiUrl(EXPORT_PATH);
       await fileViewer.openRemoteFile({
         url,
         headers: getRequestHeaders(),

@@ -10,7 +10,7 @@ import {
   listThreadsInfiniteOptions,
 } from '@/types/generated/@tanstack/react-query.gen';
 
-import { useAccountData } from './useAccountData';
+import { useReportUnsyncedRecords } from './useUnsyncedRecords';
 import { useErrorToast } from './useErrorToast';
 import { useOutboxThreadIds } from './useOutboxMessages';
 import { useRealtimeEvent } from './useRealtimeEvent';
@@ -54,7 +54,7 @@ export function useSetThreadBlock(threadId: string) {
 /** Keeps threads current, and tells sign-out about unsent messages. Mounted once per session. */
 export function useThreadSync(): void {
   const queryClient = useQueryClient();
-  useAccountData({ hasUnsyncedRecords: useOutboxThreadIds().length > 0 });
+  useReportUnsyncedRecords(useOutboxThreadIds().length > 0);
   useRealtimeEvent('message.new', ({ threadId }) => refreshThread(queryClient, threadId));
   useRealtimeEvent('message.read', ({ threadId }) => refreshThread(queryClient, threadId));
   useRealtimeEvent('thread.status', () =>

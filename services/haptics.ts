@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-const outcomeFeedbackTypes = {
+const OUTCOME_FEEDBACK_TYPES = {
   success: Haptics.NotificationFeedbackType.Success,
   error: Haptics.NotificationFeedbackType.Error,
 };
@@ -9,6 +9,6 @@ export function playSelectionHaptic(): void {
   void Haptics.selectionAsync();
 }
 
-export function playOutcomeHaptic(outcome: keyof typeof outcomeFeedbackTypes): void {
-  void Haptics.notificationAsync(outcomeFeedbackTypes[outcome]);
+export function playOutcomeHaptic(outcome: keyof typeof OUTCOME_FEEDBACK_TYPES): void {
+  void Haptics.notificationAsync(OUTCOME_FEEDBACK_TYPES[outcome]);
 }

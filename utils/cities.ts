@@ -1,11 +1,11 @@
-import { largestProvinces, provinces } from '@/constants/provinces';
+import { LARGEST_PROVINCES, PROVINCES } from '@/constants/provinces';
 
 import { foldText } from './text';
 
 /** Prefix matches come first. An empty `searchText` lists every province, the largest first. */
 export function searchProvinces(searchText: string): string[] {
   const term = foldText(searchText.trim());
-  const candidates = [...new Set([...largestProvinces, ...provinces])];
+  const candidates = [...new Set([...LARGEST_PROVINCES, ...PROVINCES])];
   return [
     ...candidates.filter((province) => foldText(province).startsWith(term)),
     ...candidates.filter((province) => foldText(province).indexOf(term) > 0),
@@ -13,5 +13,5 @@ export function searchProvinces(searchText: string): string[] {
 }
 
 export function findProvince(name: string): string | undefined {
-  return provinces.find((province) => foldText(province) === foldText(name.trim()));
+  return PROVINCES.find((province) => foldText(province) === foldText(name.trim()));
 }

@@ -1,4 +1,5 @@
 import {
+  addDays,
   differenceInCalendarDays,
   differenceInMinutes,
   format,
@@ -82,6 +83,10 @@ export function formatElapsed(date: DateInput, language: Language, now = new Dat
 /** The local calendar date in the API's form, `2027-01-14`. */
 export function formatIsoDate(date: DateInput): string {
   return format(toDate(date), 'yyyy-MM-dd');
+}
+
+export function shiftDate(localDate: string, dayCount: number): string {
+  return formatIsoDate(addDays(parseISO(localDate), dayCount));
 }
 
 /** `0:30`, `12:05` */

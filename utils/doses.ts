@@ -1,14 +1,8 @@
-import { addDays, parseISO } from 'date-fns';
-
 import { HISTORY_DAY_COUNT } from '@/constants/health';
 import type { DoseLogRecord, MedicationRecord } from '@/types/generated';
 import type { Dose } from '@/types/health';
 
-import { formatIsoDate } from './dates';
-
-export function shiftDate(localDate: string, dayCount: number): string {
-  return formatIsoDate(addDays(parseISO(localDate), dayCount));
-}
+import { shiftDate } from './dates';
 
 /** The history's dates, ending with `today`. */
 export function getRecentDates(today: string): string[] {

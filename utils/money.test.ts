@@ -30,7 +30,7 @@ describe('parsePrice', () => {
     },
   );
 
-  it.each(['tr', 'en'])('reads back an amount formatted in %s', (language) => {
+  it.each(['tr', 'en'] as const)('reads back an amount formatted in %s', (language) => {
     expect(parsePrice(formatAmount('1234567.05', language))).toBe('1234567.05');
   });
 });

@@ -1,10 +1,7 @@
-type Currency = 'TRY' | 'EUR' | 'USD';
+import { CURRENCY_SYMBOLS } from '@/constants/money';
+import type { Currency } from '@/types/generated';
+import type { Language } from '@/types/i18n';
 
-const CURRENCY_SYMBOLS: Record<Currency, string> = { TRY: '₺', EUR: '€', USD: '$' };
-export const CURRENCY_OPTIONS = (['TRY', 'EUR', 'USD'] as const).map((value) => ({
-  value,
-  label: `${CURRENCY_SYMBOLS[value]} ${value}`,
-}));
 const CURRENCY_MARK = '(?:[₺€$]|tl|try|eur|euro|usd)';
 const CURRENCY_AFFIX = new RegExp(`^${CURRENCY_MARK}\\s*|\\s*${CURRENCY_MARK}$`, 'gi');
 const UNGROUPED_AMOUNT = /^(\d+)(?:[.,](\d{1,2}))?$/;
@@ -35,7 +32,7 @@ export function parsePrice(text: string): string | null {
  * Formats a decimal without a currency symbol, in a form that `parsePrice` reads back. Intl is
  * avoided because Hermes delegates it to the operating system, whose output varies.
  */
-export function formatAmount(amount: string | number, language: string): string {
+export function formatAmount(amount: string | number, language: Language): string {
   const [groupSeparator, decimalSeparator] = language === 'tr' ? ['.', ','] : [',', '.'];
   const [integer = '', fraction] = Number(amount).toFixed(2).split('.');
   const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
@@ -43,7 +40,11 @@ export function formatAmount(amount: string | number, language: string): string 
 }
 
 /** Formats one price: "₺9,500" in English, "₺9.500" in Turkish. */
-export function formatPrice(amount: string | number, currency: Currency, language: string): string {
+export function formatPrice(
+  amount: string | number,
+  currency: Currency,
+  language: Language,
+): string {
   return `${CURRENCY_SYMBOLS[currency]}${formatAmount(amount, language)}`;
 }
 
@@ -52,7 +53,7 @@ export function formatPriceRange(
   minimum: string | number,
   maximum: string | number,
   currency: Currency,
-  language: string,
+  language: Language,
 ): string {
   const formattedMinimum = formatPrice(minimum, currency, language);
   if (Number(minimum) === Number(maximum)) return formattedMinimum;

@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@/constants/money';
 import type { Currency, OfferDetail, RequestDetail, TargetCentre } from '@/types/generated';
 
 export type OfferSort = 'price' | 'rating' | 'distance' | 'newest';
@@ -31,8 +32,6 @@ const COMPARATORS: Record<OfferSort, Comparator> = {
   newest: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
 };
 
-const CURRENCY_ORDER: Currency[] = ['TRY', 'EUR', 'USD'];
-
 export function joinCentres(
   { offers, centres }: Pick<RequestDetail, 'offers' | 'centres'>,
   getDistanceKm: (centre: TargetCentre) => number | null,
@@ -62,7 +61,7 @@ function getSpan(offer: CentreOffer, group: CentreOffer[]): RankedOffer['span'] 
 /** Groups offers by currency, because a price is compared only with prices in the same one. */
 export function groupOffers(offers: CentreOffer[], sort: OfferSort): OfferGroup[] {
   const topRated = findWinner(offers, COMPARATORS.rating);
-  return CURRENCY_ORDER.map((currency) => {
+  return CURRENCIES.map((currency) => {
     const group = offers.filter((offer) => offer.currency === currency).sort(COMPARATORS[sort]);
     const lowest = findWinner(group, COMPARATORS.price);
     return {

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays, parseISO, setDay } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 
 import type { OpeningInterval } from '@/types/generated';
 import type { Language } from '@/types/i18n';
@@ -11,8 +12,6 @@ export const WEEKDAYS = ['1', '2', '3', '4', '5', '6', '0'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 export type WeeklyHours = Partial<Record<Weekday, OpeningInterval[]>>;
 export type HoursProblem = 'emptyInterval' | 'overlap' | 'overnightOverlap';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export function formatWeekday(weekday: Weekday, language: Language, pattern = 'EEEE'): string {
   return formatPattern(setDay(new Date(), Number(weekday)), pattern, language);
@@ -68,7 +67,7 @@ function parseMinutes(clockTime: string): number {
 /** Minutes from the day's midnight. An interval that closes before it opens ends the next day. */
 function getSpan({ open, close }: OpeningInterval): { start: number; end: number } {
   const [start, end] = [parseMinutes(open), parseMinutes(close)];
-  return { start, end: end < start ? end + MINUTES_PER_DAY : end };
+  return { start, end: end < start ? end + minutesInDay : end };
 }
 
 export function findHoursProblem(hours: WeeklyHours, weekday: Weekday): HoursProblem | null {
@@ -78,7 +77,7 @@ export function findHoursProblem(hours: WeeklyHours, weekday: Weekday): HoursPro
 
   const previousDay = WEEKDAYS.at(WEEKDAYS.indexOf(weekday) - 1) ?? weekday;
   const overnightEnds = (hours[previousDay] ?? []).map(
-    (interval) => getSpan(interval).end - MINUTES_PER_DAY,
+    (interval) => getSpan(interval).end - minutesInDay,
   );
   const overlapsNight = spans.some(({ start }) => overnightEnds.some((end) => start < end));
   return overlapsNight ? 'overnightOverlap' : null;

@@ -4,8 +4,8 @@ import type { DoseLogRecord, MedicationRecord } from '@/types/generated';
 import type { Dose } from '@/types/health';
 import type { ReminderTrigger } from '@/types/localNotifications';
 
-import { formatIsoDate } from './dates';
-import { getDoseInstant, getDoses, hasEnded, isScheduledOn, shiftDate } from './doses';
+import { formatIsoDate, shiftDate } from './dates';
+import { getDoseInstant, getDoses, hasEnded, isScheduledOn } from './doses';
 
 /** iOS keeps only 64 pending notifications. */
 const MAX_MEDICATION_REMINDER_COUNT = 60;

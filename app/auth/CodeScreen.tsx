@@ -11,7 +11,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { toApiError } from '@/services/api/errors';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDuration } from '@/utils/dates';
-import { codeLength } from '@/utils/signInCode';
+import { CODE_LENGTH } from '@/utils/signInCode';
 
 export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const { email, resendAfterSeconds } = route.params;
@@ -36,7 +36,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     if (verifyCode.isPending || newCode === code) return;
     verifyCode.reset();
     setCode(newCode);
-    if (newCode.length === codeLength) submitCode(newCode);
+    if (newCode.length === CODE_LENGTH) submitCode(newCode);
   }
 
   function resendCode() {
@@ -53,7 +53,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     );
   }
 
-  const isComplete = code.length === codeLength;
+  const isComplete = code.length === CODE_LENGTH;
   const footer = (
     <Button
       label={verifyCode.isError && isComplete ? t('common:retry') : t('code.submit')}

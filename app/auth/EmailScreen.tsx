@@ -7,7 +7,7 @@ import { Button, ErrorNotice, FormTextField, IconText, Text } from '@/components
 import { useRequestCode } from '@/hooks/useAuth';
 import { toApiError } from '@/services/api/errors';
 import type { ScreenProps } from '@/types/navigation';
-import { createEmailSchema } from '@/utils/accountSchemas';
+import { createEmailSchema } from '@/utils/schemas/account';
 
 export function EmailScreen({ navigation }: ScreenProps<'Email'>) {
   const { t } = useTranslation(['auth', 'common']);

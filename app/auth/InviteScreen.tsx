@@ -7,7 +7,7 @@ import { Button, ErrorNotice, FormTextField, Text } from '@/components/ui';
 import { useAcceptInvite } from '@/hooks/useAuth';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { toApiError } from '@/services/api/errors';
-import { createInviteSchema } from '@/utils/accountSchemas';
+import { createInviteSchema } from '@/utils/schemas/account';
 
 const isInviteError = (error: unknown) => toApiError(error).code === 'invite_invalid';
 

@@ -5,7 +5,7 @@ import { PatientDetailsFields } from '@/components/account/PatientDetailsFields'
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { ConsentTerms } from '@/components/consent/ConsentTerms';
 import { Button, Card, Checkbox, Divider, ErrorNotice, Text } from '@/components/ui';
-import { consentVersion } from '@/constants/account';
+import { CONSENT_VERSION } from '@/constants/account';
 import { showToast } from '@/context/toast';
 import { useOnboardPatient } from '@/hooks/useAuth';
 import { usePatientDetailsForm } from '@/hooks/usePatientDetailsForm';
@@ -19,7 +19,7 @@ export function OnboardingScreen() {
   const submitDetails = form.handleSubmit(
     (details) =>
       onboardPatient.mutate({
-        body: { ...details, consentVersion: hasConsent ? consentVersion : null },
+        body: { ...details, consentVersion: hasConsent ? CONSENT_VERSION : null },
       }),
     // The form scrolls to an invalid text field by focusing it, but the city may be out of view.
     ({ city }) => city?.message && showToast(city.message, { tone: 'error' }),

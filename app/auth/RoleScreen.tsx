@@ -6,7 +6,7 @@ import { Button, IconTile, OptionCard, Stack, Text, TextLink } from '@/component
 import { useCurrentUser, useSignOut } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/navigation';
 
-const roles = [
+const ROLES = [
   { key: 'patient', icon: 'heart-outline', tone: 'accent', nextRoute: 'Onboarding' },
   { key: 'staff', icon: 'business-outline', tone: 'violet', nextRoute: 'Invite' },
 ] as const;
@@ -15,7 +15,7 @@ export function RoleScreen({ navigation }: ScreenProps<'Role'>) {
   const { t } = useTranslation(['auth', 'common']);
   const { email } = useCurrentUser();
   const signOut = useSignOut();
-  const [selectedRole, setSelectedRole] = useState<(typeof roles)[number]>(roles[0]);
+  const [selectedRole, setSelectedRole] = useState<(typeof ROLES)[number]>(ROLES[0]);
 
   const footer = (
     <Button
@@ -28,7 +28,7 @@ export function RoleScreen({ navigation }: ScreenProps<'Role'>) {
     <AuthLayout title={t('role.title')} hasBackButton={false} footer={footer}>
       <Text color="secondary">{t('role.description')}</Text>
       <Stack role="radiogroup" aria-label={t('role.title')}>
-        {roles.map((role) => (
+        {ROLES.map((role) => (
           <OptionCard
             key={role.key}
             title={t(`role.${role.key}`)}

@@ -10,18 +10,18 @@ import { radius, spacing } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
 import type { ScreenProps } from '@/types/navigation';
 
-const benefits = [
+const BENEFITS = [
   { key: 'welcome.freeQuotes', icon: 'pricetags-outline' },
   { key: 'welcome.privacy', icon: 'lock-closed-outline' },
 ] as const;
 
-const minRegularHeight = 700;
+const MIN_REGULAR_HEIGHT = 700;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < minRegularHeight;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const gap = isCompact ? spacing.lg : spacing.xxxl;
 
   return (
@@ -40,7 +40,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Stack>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
           <Stack>
-            {benefits.map(({ key, icon }) => (
+            {BENEFITS.map(({ key, icon }) => (
               <Row key={key}>
                 <IconTile icon={icon} size={36} />
                 <Text variant="label">{t(key)}</Text>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, ListRow } from '@/components/ui';
 import { useLanguagePreference } from '@/hooks/useLanguage';
 
-const preferences = ['device', 'tr', 'en'] as const;
+const PREFERENCES = ['device', 'tr', 'en'] as const;
 
 export function LanguageRow() {
   const { t } = useTranslation('account');
   const { preference, setPreference } = useLanguagePreference();
   const [isOpen, setIsOpen] = useState(false);
-  const actions = preferences.map((value) => ({
+  const actions = PREFERENCES.map((value) => ({
     label: t(`language.${value}`),
     selected: value === preference,
     onPress: () => setPreference(value),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListRow, Notice } from '@/components/ui';
-import { useHasUnsyncedRecords } from '@/hooks/useAccountData';
+import { useHasUnsyncedRecords } from '@/hooks/useUnsyncedRecords';
 import { useCurrentUser, useSignOut } from '@/hooks/useSession';
 
 export function SignOutRow() {

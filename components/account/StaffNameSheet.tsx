@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/useSession';
-import { createNameSchema } from '@/utils/accountSchemas';
+import { createNameSchema } from '@/utils/schemas/account';
 
 import { ProfileFieldSheet } from './ProfileFieldSheet';
 

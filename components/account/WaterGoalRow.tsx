@@ -4,13 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup, FormTextField, ListRow } from '@/components/ui';
-import { waterGoalRangeMl } from '@/constants/account';
+import { WATER_GOAL_ML } from '@/constants/account';
 import { useCurrentUser } from '@/hooks/useSession';
-import { createWaterGoalSchema } from '@/utils/accountSchemas';
+import { createWaterGoalSchema } from '@/utils/schemas/account';
 
 import { ProfileFieldSheet } from './ProfileFieldSheet';
 
-const presetGoalsMl = [1500, 2000, 2500, 3000];
+const PRESET_GOALS_ML = [1500, 2000, 2500, 3000];
 
 export function WaterGoalRow() {
   const { t } = useTranslation('account');
@@ -32,7 +32,7 @@ export function WaterGoalRow() {
 function WaterGoalSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
   const { waterGoalMl } = useCurrentUser();
-  const rangeMessage = t('waterGoal.range', waterGoalRangeMl);
+  const rangeMessage = t('waterGoal.range', WATER_GOAL_ML);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createWaterGoalSchema(rangeMessage)),
     defaultValues: { waterGoalMl: String(waterGoalMl) },
@@ -50,7 +50,7 @@ function WaterGoalSheet({ onClose }: { onClose: () => void }) {
         inputMode="numeric"
       />
       <ChipGroup scrollable>
-        {presetGoalsMl.map((amount) => (
+        {PRESET_GOALS_ML.map((amount) => (
           <Chip
             key={amount}
             label={t('waterGoal.value', { amount })}

@@ -8,7 +8,7 @@ import { formatPattern } from '@/utils/dates';
 import { formatDeviceTime } from '@/utils/slots';
 
 import { DateTile } from './DateTile';
-import { StatusBadge } from './StatusBadge';
+import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 
 interface AppointmentCardProps {
   appointment: AppointmentView;
@@ -44,7 +44,7 @@ export function AppointmentCard({ appointment, onPress }: AppointmentCardProps) 
             )}
             {reviewRating !== null && <RatingStars rating={reviewRating} size={14} />}
           </Stack>
-          <StatusBadge appointment={appointment} />
+          <AppointmentStatusBadge appointment={appointment} />
         </Row>
       </Row>
     </Card>

@@ -10,7 +10,7 @@ import { useCentreFormat } from '@/hooks/useCentreFormat';
 import type { AppointmentView } from '@/types/generated';
 import { formatDate, formatPattern } from '@/utils/dates';
 
-import { StatusBadge } from './StatusBadge';
+import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 
 interface AppointmentProps {
   appointment: AppointmentView;
@@ -35,7 +35,7 @@ export function AppointmentSummary({ appointment }: AppointmentProps) {
             <Text variant="label" color="muted">
               {formatPattern(localDate, 'EEEE', language)}
             </Text>
-            <StatusBadge appointment={appointment} />
+            <AppointmentStatusBadge appointment={appointment} />
           </Row>
           <Text role="heading" aria-level={2} variant="heading">
             {formatDate(localDate, language)}

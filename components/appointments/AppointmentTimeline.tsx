@@ -14,7 +14,7 @@ import { formatPattern } from '@/utils/dates';
 
 import { TitledCard } from './TitledCard';
 
-const stateIcons: Record<TimelineStep['state'], { name: IconName; color: ColorName }> = {
+const STATE_ICONS: Record<TimelineStep['state'], { name: IconName; color: ColorName }> = {
   done: { name: 'checkmark-circle', color: 'success' },
   current: { name: 'radio-button-on', color: 'accent' },
   future: { name: 'ellipse-outline', color: 'outline' },
@@ -42,7 +42,7 @@ export function AppointmentTimeline({ appointment }: { appointment: AppointmentV
           return (
             <Row key={step.name} accessible align="stretch">
               <Stack gap={0} align="center">
-                <Icon {...stateIcons[step.state]} size={22} />
+                <Icon {...STATE_ICONS[step.state]} size={22} />
                 {!isLast && <View style={[styles.line, step.state === 'done' && styles.passed]} />}
               </Stack>
               <Stack fill gap={0} style={!isLast && styles.step}>

@@ -4,7 +4,7 @@ import { Field, Row, Text } from '@/components/ui';
 import { radius } from '@/constants/dimensions';
 import { textStyles } from '@/constants/typography';
 import { createStyleHook } from '@/context/theme';
-import { codeLength, parseCode } from '@/utils/signInCode';
+import { CODE_LENGTH, parseCode } from '@/utils/signInCode';
 
 interface CodeInputProps {
   label: string;
@@ -21,7 +21,7 @@ export function CodeInput({ value, onChange, ...fieldProps }: CodeInputProps) {
     <Field hideLabel {...fieldProps}>
       <View>
         <Row aria-hidden gap="sm">
-          {Array.from({ length: codeLength }, (_, index) => (
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               style={[

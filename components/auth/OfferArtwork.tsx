@@ -7,7 +7,7 @@ import { LightPaletteProvider } from '@/context/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatPriceRange } from '@/utils/money';
 
-const cards = [
+const CARDS = [
   {
     name: 'Boğaz Dental',
     tone: 'accent',
@@ -35,8 +35,8 @@ const cards = [
 ] as const;
 
 /** Below this window height, a third card would push the sign-in button off the screen. */
-const minHeightForAllCards = 780;
-const staggerMs = 120;
+const MIN_HEIGHT_FOR_ALL_CARDS = 780;
+const STAGGER_MS = 120;
 
 /** A drawing of three offers from fictional centres. */
 export function OfferArtwork() {
@@ -45,8 +45,8 @@ export function OfferArtwork() {
   return (
     <LightPaletteProvider>
       <View aria-hidden style={styles.artwork}>
-        {cards.slice(0, height < minHeightForAllCards ? 2 : 3).map((card, index) => (
-          <FadeIn key={card.name} delayMs={index * staggerMs}>
+        {CARDS.slice(0, height < MIN_HEIGHT_FOR_ALL_CARDS ? 2 : 3).map((card, index) => (
+          <FadeIn key={card.name} delayMs={index * STAGGER_MS}>
             <Row
               style={[styles.card, { alignSelf: card.align, transform: [{ rotate: card.rotate }] }]}
             >

@@ -9,8 +9,8 @@ import type { SlotDay } from '@/types/generated';
 import { type DayPickerProps, describeAvailability } from './dayAvailability';
 
 /** At the common phone widths, the last tile in view is cut off and so invites a swipe. */
-const tileWidth = 56;
-const tileStride = tileWidth + spacing.sm;
+const TILE_WIDTH = 56;
+const TILE_STRIDE = TILE_WIDTH + spacing.sm;
 
 export function DateStrip({ days, selectedDate, onSelect }: DayPickerProps) {
   const { t } = useTranslation('booking');
@@ -28,7 +28,7 @@ export function DateStrip({ days, selectedDate, onSelect }: DayPickerProps) {
       data={days}
       extraData={selectedDate}
       keyExtractor={(day) => day.localDate}
-      getItemLayout={(_, index) => ({ index, length: tileStride, offset: index * tileStride })}
+      getItemLayout={(_, index) => ({ index, length: TILE_STRIDE, offset: index * TILE_STRIDE })}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}
@@ -51,5 +51,5 @@ export function DateStrip({ days, selectedDate, onSelect }: DayPickerProps) {
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
   content: { paddingLeft: sizes.gutter, paddingRight: sizes.gutter - spacing.sm },
-  tile: { width: tileWidth, marginRight: spacing.sm },
+  tile: { width: TILE_WIDTH, marginRight: spacing.sm },
 });

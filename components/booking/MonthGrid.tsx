@@ -13,8 +13,8 @@ import { listMonthGridDates } from '@/utils/slots';
 
 import { type DayPickerProps, describeAvailability } from './dayAvailability';
 
-const daysPerWeek = 7;
-const cellTextProps = {
+const DAYS_PER_WEEK = 7;
+const CELL_TEXT_PROPS = {
   maxFontSizeMultiplier: maxFontScales.fixedContainer,
   align: 'center',
 } as const;
@@ -49,8 +49,8 @@ export function MonthGrid({ days, selectedDate, onSelect }: DayPickerProps) {
         />
       </Row>
       <Row aria-hidden gap={0}>
-        {dates.slice(0, daysPerWeek).map((date) => (
-          <Text key={date} variant="badge" color="muted" style={styles.column} {...cellTextProps}>
+        {dates.slice(0, DAYS_PER_WEEK).map((date) => (
+          <Text key={date} variant="badge" color="muted" style={styles.column} {...CELL_TEXT_PROPS}>
             {formatPattern(date, 'EEE', language)}
           </Text>
         ))}
@@ -102,7 +102,7 @@ function DayCell({ date, day, selected, onPress }: DayCellProps) {
         <Text
           variant={isFree ? 'cardTitle' : 'body'}
           color={selected ? 'onAccent' : textColor}
-          {...cellTextProps}
+          {...CELL_TEXT_PROPS}
         >
           {formatPattern(date, 'd', language)}
         </Text>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { BottomSheet, ListRow, SearchField, Text, type SheetProps } from '@/components/ui';
+import { CITY_LENGTH } from '@/constants/account';
 import { findProvince, searchProvinces } from '@/utils/cities';
-
-const minCityLength = 2;
-const maxCityLength = 80;
 
 interface CitySheetProps extends SheetProps {
   value: string;
@@ -25,7 +23,7 @@ function OpenCitySheet({ value, onSelect, allowAbroad, onClose }: Omit<CitySheet
   const matches = searchProvinces(searchText);
   const typedCity = searchText.trim();
   const offersTypedCity =
-    allowAbroad && typedCity.length >= minCityLength && !findProvince(typedCity);
+    allowAbroad && typedCity.length >= CITY_LENGTH.min && !findProvince(typedCity);
 
   const selectCity = (city: string) => {
     Keyboard.dismiss();
@@ -74,7 +72,7 @@ function CitySearchField({ hint, onSearch }: { hint?: string; onSearch: (text: s
       placeholder={t('search')}
       hint={hint}
       autoCapitalize="words"
-      maxLength={maxCityLength}
+      maxLength={CITY_LENGTH.max}
       value={text}
       onChangeText={(newText) => {
         setText(newText);

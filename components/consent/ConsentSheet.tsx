@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Checkbox, ConfirmSheet, Divider } from '@/components/ui';
-import { consentVersion } from '@/constants/account';
+import { CONSENT_VERSION } from '@/constants/account';
 import { useConsentSheet } from '@/context/consentSheetStore';
 import { showToast } from '@/context/toast';
 import { useGrantConsent } from '@/hooks/useAccount';
@@ -36,7 +36,10 @@ function OpenConsentSheet({ onClose }: { onClose: () => void }) {
       loading={grantConsent.isPending}
       error={grantConsent.error}
       onConfirm={() =>
-        grantConsent.mutate({ body: { consentVersion } }, { onSuccess: finishConsent })
+        grantConsent.mutate(
+          { body: { consentVersion: CONSENT_VERSION } },
+          { onSuccess: finishConsent },
+        )
       }
       onClose={onClose}
     >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, Row, Stack, Text } from '@/components/ui';
 
-const terms = [
+const TERMS = [
   { key: 'shared', icon: 'eye-outline', tone: 'accent' },
   { key: 'neverShared', icon: 'eye-off-outline', tone: 'violet' },
   { key: 'stored', icon: 'lock-closed-outline', tone: 'success' },
@@ -12,7 +12,7 @@ export function ConsentTerms() {
   const { t } = useTranslation('consent');
   return (
     <Stack>
-      {terms.map(({ key, icon, tone }) => (
+      {TERMS.map(({ key, icon, tone }) => (
         <Row key={key}>
           <IconTile icon={icon} tone={tone} size={36} />
           <Text variant="metadata" color="secondary">

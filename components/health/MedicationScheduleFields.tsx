@@ -6,7 +6,7 @@ import { DateTimeField } from '@/components/device/DateTimeField';
 import { IconButton, ListGroup, Row, SectionHeader, Stack, SwitchRow } from '@/components/ui';
 import { MAX_DAILY_TIME_COUNT } from '@/constants/health';
 import type { MedicationDetails } from '@/types/health';
-import { getDefaultEndDate, getUnusedTime } from '@/utils/medicationForm';
+import { getDefaultEndDate, getUnusedTime } from '@/utils/schemas/health';
 
 interface FieldsProps {
   form: UseFormReturn<MedicationDetails>;

@@ -3,21 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Action, IconText, Row, TextLink } from '@/components/ui';
-import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 import { useCurrentUser } from '@/hooks/useSession';
 
 /** The action that removes whatever blocks reminders, or null when nothing does. */
 function useEnableAction(): Action | null {
-  const { t } = useTranslation(['health', 'common']);
+  const { t } = useTranslation('health');
   const navigation = useNavigation();
-  const { links } = useDeviceServices();
+  const settingsAction = useOpenSettingsAction();
   const { status, request } = useNotificationPermission();
   if (!useCurrentUser().medicationRemindersEnabled) {
     return { label: t('medications.openProfile'), onPress: () => navigation.navigate('Account') };
   }
-  if (status === 'denied')
-    return { label: t('common:openSettings'), onPress: links.openAppSettings };
+  if (status === 'denied') return settingsAction;
   if (status === 'undetermined')
     return { label: t('medications.allowReminders'), onPress: request };
   return null;

@@ -2,24 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { BottomSheet, Button, FormTextField } from '@/components/ui';
-import { WATER_AMOUNT_ML } from '@/constants/health';
 import { useWaterActions } from '@/hooks/useWater';
-import { parseMillilitres } from '@/utils/water';
+import { createWaterAmountSchema } from '@/utils/schemas/health';
 
 /** Open while it is mounted. */
 export function WaterAmountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('health');
   const { addWater } = useWaterActions();
-  const message = t('water.customError', WATER_AMOUNT_ML);
-  const range = z.number(message).min(WATER_AMOUNT_ML.min).max(WATER_AMOUNT_ML.max);
   const { control, handleSubmit } = useForm({
     defaultValues: { amountMl: '' },
-    resolver: zodResolver(
-      z.object({ amountMl: z.string().transform(parseMillilitres).pipe(range) }),
-    ),
+    resolver: zodResolver(createWaterAmountSchema(t)),
   });
   const submitAmount = handleSubmit(({ amountMl }) => {
     onClose();

@@ -6,7 +6,7 @@ import { AttachmentImage } from '@/components/attachments/AttachmentImage';
 import { PhotoThumbnail } from '@/components/attachments/PhotoThumbnail';
 import { PhotoViewer } from '@/components/attachments/PhotoViewer';
 import { Touchable } from '@/components/ui';
-import { useQueuedPhotoUri } from '@/hooks/useOutboxMessages';
+import { useStoredPhotoUri } from '@/hooks/useStoredPhotoUri';
 import type { StoredFile } from '@/types/media';
 import type { ChatFile } from '@/types/messages';
 
@@ -28,7 +28,7 @@ export function PhotoContent({ file }: { file: ChatFile }) {
 }
 
 function QueuedPhoto({ file }: { file: StoredFile }) {
-  const uri = useQueuedPhotoUri(file);
+  const uri = useStoredPhotoUri(file);
   return (
     <View style={styles.photo}>
       {uri && <AttachmentImage cacheKey={file.id} uri={uri} fileName={file.name} />}

@@ -2,7 +2,7 @@ import { type IconName, IconTile } from '@/components/ui';
 import type { Tone } from '@/constants/palette';
 import type { NotificationKind } from '@/types/generated';
 
-const appearances: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+const APPEARANCES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   request_received: { icon: 'file-tray-outline', tone: 'accent' },
   request_offered: { icon: 'pricetag-outline', tone: 'accent' },
   request_accepted: { icon: 'checkmark-circle-outline', tone: 'success' },
@@ -19,6 +19,6 @@ const appearances: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }) {
   // A newer server may send a kind that this release does not know.
-  const { icon = 'notifications-outline', tone } = { ...appearances[kind] };
+  const { icon = 'notifications-outline', tone } = { ...APPEARANCES[kind] };
   return <IconTile icon={icon} tone={tone} />;
 }

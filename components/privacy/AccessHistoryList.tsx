@@ -17,7 +17,7 @@ import { formatTime } from '@/utils/dates';
 
 import { SharedRequestRow } from './SharedRequestRow';
 
-const kindIcons: Record<AccessKind, IconName> = {
+const KIND_ICONS: Record<AccessKind, IconName> = {
   preview: 'file-tray-outline',
   request: 'eye-outline',
   file: 'attach-outline',
@@ -45,7 +45,7 @@ export function AccessHistoryList() {
           <Card>
             <SharedRequestRow item={entry} detail={formatTime(entry.createdAt, language)}>
               <IconText
-                icon={kindIcons[entry.kind]}
+                icon={KIND_ICONS[entry.kind]}
                 color="secondary"
                 text={t(`access.kind.${entry.kind}`)}
               />

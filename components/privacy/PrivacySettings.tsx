@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListGroup, ListRow, Notice } from '@/components/ui';
-import { useHasUnsyncedRecords } from '@/hooks/useAccountData';
+import { useHasUnsyncedRecords } from '@/hooks/useUnsyncedRecords';
 import { useConsentStatus, useExportData } from '@/hooks/usePrivacy';
 
 export function PrivacySettings() {

@@ -4,7 +4,7 @@ import { ConfirmSheet, IconTile, Row, Text } from '@/components/ui';
 import { showToast } from '@/context/toast';
 import { useWithdrawConsent } from '@/hooks/usePrivacy';
 
-const consequences = [
+const CONSEQUENCES = [
   { key: 'consent.closesRequests', icon: 'pricetags-outline' },
   { key: 'consent.cancelsAppointments', icon: 'calendar-outline' },
   { key: 'consent.endsAccess', icon: 'eye-off-outline' },
@@ -30,7 +30,7 @@ export function WithdrawConsentSheet({ onClose }: { onClose: () => void }) {
       onConfirm={() => withdrawConsent.mutate({}, { onSuccess: finishWithdrawal })}
       onClose={onClose}
     >
-      {consequences.map(({ key, icon }) => (
+      {CONSEQUENCES.map(({ key, icon }) => (
         <Row key={key}>
           <IconTile icon={icon} tone="warning" size={36} />
           <Text color="secondary">{t(key)}</Text>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import {
   BottomSheet,
@@ -13,13 +12,11 @@ import {
   SelectionMark,
   Text,
 } from '@/components/ui';
-import { MAX_REPORT_LENGTH } from '@/constants/messages';
+import { MAX_REPORT_LENGTH, REPORT_REASONS } from '@/constants/reports';
 import { showToast } from '@/context/toast';
 import { useCreateReport } from '@/hooks/useReports';
-import type { ReportReason, ReportTargetKind } from '@/types/generated';
-import { countCodePoints } from '@/utils/text';
-
-const REASONS = ['spam', 'abuse', 'misleading', 'privacy', 'other'] satisfies ReportReason[];
+import type { ReportTargetKind } from '@/types/generated';
+import { createReportSchema } from '@/utils/schemas/reports';
 
 export interface ReportTarget {
   kind: ReportTargetKind;
@@ -39,17 +36,8 @@ export function ReportSheet({ target, onClose }: ReportSheetProps) {
 function ReportForm({ target, onClose }: ReportSheetProps & { target: ReportTarget }) {
   const { t } = useTranslation('reports');
   const report = useCreateReport();
-  const schema = z.object({
-    reason: z.enum(REASONS, t('reasonRequired')),
-    text: z
-      .string()
-      .refine(
-        (text) => countCodePoints(text) <= MAX_REPORT_LENGTH,
-        t('detailsTooLong', { limit: MAX_REPORT_LENGTH }),
-      ),
-  });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createReportSchema(t)),
     defaultValues: { text: '' },
   });
 
@@ -82,7 +70,7 @@ function ReportForm({ target, onClose }: ReportSheetProps & { target: ReportTarg
           <View>
             {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
             <View role="radiogroup" aria-label={t('reason')}>
-              {REASONS.map((reason) => (
+              {REPORT_REASONS.map((reason) => (
                 <ListRow
                   key={reason}
                   title={t(`reasons.${reason}`)}

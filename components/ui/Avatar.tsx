@@ -6,13 +6,13 @@ import { getInitials } from '@/utils/text';
 import { Tile } from './IconTile';
 import { Text } from './Text';
 
-const avatarTones: Tone[] = ['accent', 'violet', 'teal', 'rose'];
-const fontSizeRatio = 0.35;
+const AVATAR_TONES: Tone[] = ['accent', 'violet', 'teal', 'rose'];
+const FONT_SIZE_RATIO = 0.35;
 
 /** A name has the same tone on every screen. */
 export function getNameTone(name: string): Tone {
   const hash = Array.from(name).reduce((sum, letter) => (sum * 27 + letter.charCodeAt(0)) % 997, 0);
-  return avatarTones[hash % avatarTones.length] ?? 'accent';
+  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'accent';
 }
 
 interface AvatarProps {
@@ -31,7 +31,7 @@ export function Avatar({
 }: AvatarProps) {
   const font = {
     fontFamily: fontFamilies.bold,
-    fontSize: size * fontSizeRatio,
+    fontSize: size * FONT_SIZE_RATIO,
     lineHeight: size / 2,
   };
   return (

@@ -8,7 +8,7 @@ import { createStyleHook, usePalette } from '@/context/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const maxDisplayedCount = 99;
+const MAX_DISPLAYED_COUNT = 99;
 
 interface BadgeProps {
   label: string;
@@ -38,7 +38,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <View aria-hidden style={styles.counter}>
       <Text variant="tab" color="white" maxFontSizeMultiplier={maxFontScales.fixedContainer}>
-        {count > maxDisplayedCount ? `${maxDisplayedCount}+` : count}
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>
   );

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import { durations } from '@/constants/motion';
-import { registerOpenSheet } from '@/context/sheets';
+import { registerOpenSheet } from '@/context/openSheetStore';
 import { createStyleHook } from '@/context/theme';
 import { hideToast } from '@/context/toast';
 
@@ -22,7 +22,7 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
-const slideDistance = 120;
+const SLIDE_DISTANCE = 120;
 
 export interface SheetProps {
   visible: boolean;
@@ -66,7 +66,7 @@ function SheetPanel({
   const progress = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * slideDistance }],
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
   useEffect(() => {

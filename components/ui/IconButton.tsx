@@ -8,7 +8,7 @@ import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const variantColors = {
+const VARIANT_COLORS = {
   plain: { background: 'transparent', foreground: 'text' },
   surface: { background: 'surface', foreground: 'text' },
   tonal: { background: 'accentTint', foreground: 'accent' },
@@ -20,7 +20,7 @@ interface IconButtonProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  variant?: keyof typeof variantColors;
+  variant?: keyof typeof VARIANT_COLORS;
   /** `square` has the height and corners of a Button, to stand beside one. */
   shape?: 'round' | 'square';
   color?: ColorName;
@@ -39,7 +39,7 @@ export function IconButton({
   disabled,
 }: IconButtonProps) {
   const palette = usePalette();
-  const colors = variantColors[variant];
+  const colors = VARIANT_COLORS[variant];
   const background = disabled && variant !== 'plain' ? 'recessed' : colors.background;
   return (
     <Touchable

@@ -7,7 +7,7 @@ import { usePalette } from '@/context/theme';
 
 import { Icon, type IconName } from './Icon';
 
-const cornerRatio = radius.tile / sizes.touchTarget;
+const CORNER_RATIO = radius.tile / sizes.touchTarget;
 
 interface TileProps {
   tone?: Tone;
@@ -22,7 +22,7 @@ export function Tile({
   children,
 }: PropsWithChildren<TileProps>) {
   const backgroundColor = usePalette()[`${tone}Tint`];
-  const borderRadius = round ? radius.pill : size * cornerRatio;
+  const borderRadius = round ? radius.pill : size * CORNER_RATIO;
   return (
     <View
       aria-hidden

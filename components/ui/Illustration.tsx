@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 import { Row, Stack } from './Layout';
 import { Skeleton } from './Skeleton';
 
-const diameter = 184;
+const DIAMETER = 184;
 
 export interface IllustrationProps {
   icon: IconName;
@@ -52,8 +52,8 @@ export function Illustration({
 
 const useStyles = createStyleHook((palette) => ({
   disc: {
-    width: diameter,
-    height: diameter,
+    width: DIAMETER,
+    height: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

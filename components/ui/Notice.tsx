@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, spacing } from '@/constants/dimensions';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/context/theme';
+import { useOpenSettingsAction } from '@/hooks/useOpenSettingsAction';
 
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,7 @@ import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
-const defaultIcons: Partial<Record<Tone, IconName>> = {
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
   error: 'alert-circle',
 };
@@ -34,7 +34,7 @@ export function Notice({ message, title, tone = 'accent', icon, action }: Notice
       gap="sm"
       style={[styles.notice, { backgroundColor }]}
     >
-      <Icon name={icon ?? defaultIcons[tone] ?? 'information-circle'} color={tone} />
+      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
       <Stack fill gap="xxs" align="flex-start">
         {title ? (
           <Text variant="cardTitle" color={tone}>
@@ -54,8 +54,7 @@ export function Notice({ message, title, tone = 'accent', icon, action }: Notice
 
 /** Explains a denied permission and opens the app's page in the system settings. */
 export function PermissionNotice(props: Pick<NoticeProps, 'title' | 'message' | 'icon'>) {
-  const { t } = useTranslation();
-  const action = { label: t('openSettings'), onPress: () => void Linking.openSettings() };
+  const action = useOpenSettingsAction();
   return <Notice tone="warning" action={action} {...props} />;
 }
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { useOpenSheetCount } from '@/context/sheets';
+import { useOpenSheetCount } from '@/context/openSheetStore';
 
 import { ToastHost } from './ToastHost';
 

@@ -11,7 +11,7 @@ import { useContentPadding, useRefreshControl } from './ScrollContent';
 import { SkeletonList } from './Skeleton';
 
 /** The share of the list's height in which an empty or error state is centred. */
-const fallbackHeightRatio = 0.8;
+const FALLBACK_HEIGHT_RATIO = 0.8;
 const JOIN_RUNNING_FETCH = { cancelRefetch: false };
 
 interface QueryListProps<Item> {
@@ -68,7 +68,7 @@ export function QueryList<Item extends { id: string | number }>({
           ) : null
         }
         ListEmptyComponent={
-          <View style={!header && { minHeight: listHeight * fallbackHeightRatio }}>
+          <View style={!header && { minHeight: listHeight * FALLBACK_HEIGHT_RATIO }}>
             {query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
           </View>
         }

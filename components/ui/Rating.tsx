@@ -8,7 +8,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const starValues = [1, 2, 3, 4, 5];
+const STAR_VALUES = [1, 2, 3, 4, 5];
 
 function getStarIcon(starValue: number, rating: number) {
   if (rating >= starValue - 0.25) return 'star';
@@ -19,7 +19,7 @@ export function RatingStars({ rating, size = 16 }: { rating: number; size?: numb
   const { t } = useTranslation();
   return (
     <Row accessible role="img" aria-label={t('ratingLabel', { rating })} gap="xxs">
-      {starValues.map((starValue) => (
+      {STAR_VALUES.map((starValue) => (
         <Icon key={starValue} name={getStarIcon(starValue, rating)} size={size} color="star" />
       ))}
     </Row>
@@ -36,7 +36,7 @@ export function RatingInput({
   const { t } = useTranslation();
   return (
     <Row role="radiogroup" aria-label={t('rating')} justify="center" gap="xs">
-      {starValues.map((starValue) => (
+      {STAR_VALUES.map((starValue) => (
         <Touchable
           key={starValue}
           haptic

@@ -8,7 +8,7 @@ import { usePalette } from '@/context/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** Room between the caret and the keyboard for a field's error and the screen's footer. */
-const keyboardClearance = 130;
+const KEYBOARD_CLEARANCE = 130;
 
 type RefreshHandler = () => Promise<unknown>;
 
@@ -53,7 +53,7 @@ export function ScrollContent({ onRefresh, contentStyle, children }: ScrollConte
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
-      bottomOffset={keyboardClearance}
+      bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentPadding, contentStyle]}

@@ -7,9 +7,9 @@ import { createStyleHook } from '@/context/theme';
 
 import { Touchable } from './Touchable';
 
-const thumbSize = 24;
-const thumbTravel = 20;
-const trackPadding = 3;
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
 
 export interface SwitchProps {
   /** The accessible name. */
@@ -22,7 +22,9 @@ export interface SwitchProps {
 export function Switch({ label, value, onChange, disabled }: SwitchProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? thumbTravel : 0, { duration: durations.press }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durations.press }) },
+    ],
   }));
   return (
     <Touchable
@@ -44,16 +46,16 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
 const useStyles = createStyleHook((palette) => ({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   track: {
-    width: thumbSize + thumbTravel + 2 * trackPadding,
-    padding: trackPadding,
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
     borderRadius: radius.pill,
     backgroundColor: palette.outline,
   },
   activeTrack: { backgroundColor: palette.accent },
   disabled: { opacity: 0.5 },
   thumb: {
-    width: thumbSize,
-    height: thumbSize,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: radius.pill,
     backgroundColor: palette.white,
   },

@@ -15,9 +15,9 @@ import { Text } from './Text';
 import { TextLink } from './TextLink';
 
 /** Clears the tab bar and a screen's footer. */
-const bottomOffset = 88;
+const BOTTOM_OFFSET = 88;
 
-const toneIcons = { success: 'checkmark-circle', error: 'alert-circle' } as const;
+const TONE_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
@@ -38,11 +38,11 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}
+      style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <FadeIn role="alert" pointerEvents="box-none" style={styles.toast}>
         <View pointerEvents="none" style={styles.message}>
-          {tone && <Icon name={toneIcons[tone]} color="onInverse" />}
+          {tone && <Icon name={TONE_ICONS[tone]} color="onInverse" />}
           <Text variant="label" color="onInverse">
             {message}
           </Text>

@@ -5,7 +5,7 @@ import { durations, pressedScale } from '@/constants/motion';
 import { playSelectionHaptic } from '@/services/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const pressedOpacity = 0.8;
+const PRESSED_OPACITY = 0.8;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
@@ -17,7 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'o
 export function Touchable({ style, haptic, onPress, ...props }: TouchableProps) {
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
-    opacity: 1 - pressProgress.get() * (1 - pressedOpacity),
+    opacity: 1 - pressProgress.get() * (1 - PRESSED_OPACITY),
     transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
   }));
   const animatePress = (target: number) =>

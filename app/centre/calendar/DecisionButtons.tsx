@@ -10,7 +10,7 @@ import type { AppointmentView } from '@/types/generated';
 import { DecisionSheet, type SheetDecision } from './DecisionSheet';
 
 /** In display order: the usual answer comes last, under the thumb. */
-const buttons = [
+const BUTTONS = [
   { action: 'cancel', variant: 'destructiveTonal' },
   { action: 'decline', variant: 'tonal' },
   { action: 'confirm', variant: 'primary' },
@@ -28,7 +28,7 @@ export function DecisionButtons({ appointment, size }: DecisionButtonsProps) {
   const onError = useErrorToast();
   const confirmation = useStaffDecision(appointment.id);
   const [sheetAction, setSheetAction] = useState<SheetDecision | null>(null);
-  const allowedButtons = buttons.filter(({ action }) =>
+  const allowedButtons = BUTTONS.filter(({ action }) =>
     appointment.allowedActions.includes(action),
   );
   if (allowedButtons.length === 0) return null;

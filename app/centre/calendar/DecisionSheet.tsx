@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup, ConfirmSheet, FormTextField, Text } from '@/components/ui';
-import { maxTextLengths } from '@/constants/appointments';
+import { MAX_TEXT_LENGTHS } from '@/constants/appointments';
 import { type StaffDecision, useStaffDecision } from '@/hooks/useCentreCalendar';
 import { useCentreTimeText } from '@/hooks/useCentreTimeText';
 import type { AppointmentView } from '@/types/generated';
-import { createReasonSchema } from '@/utils/appointmentSchemas';
+import { createReasonSchema } from '@/utils/schemas/appointments';
 
-const suggestedReasons = ['specialistAway', 'fullyBooked', 'consultationFirst'] as const;
+const SUGGESTED_REASONS = ['specialistAway', 'fullyBooked', 'consultationFirst'] as const;
 
 /** The decisions that cannot be undone, and so ask first. */
 export type SheetDecision = Exclude<StaffDecision['action'], 'confirm'>;
@@ -59,11 +59,11 @@ export function DecisionSheet({ appointment, action, onClose }: DecisionSheetPro
             control={control}
             name="reason"
             label={t('reasonLabel')}
-            characterLimit={maxTextLengths.reason}
+            characterLimit={MAX_TEXT_LENGTHS.reason}
             multiline
           />
           <ChipGroup scrollable>
-            {suggestedReasons.map((name) => (
+            {SUGGESTED_REASONS.map((name) => (
               <Chip
                 key={name}
                 label={t(`reasons.${name}`)}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { DateTile } from '@/components/appointments/DateTile';
-import { StatusBadge } from '@/components/appointments/StatusBadge';
+import { AppointmentStatusBadge } from '@/components/appointments/AppointmentStatusBadge';
 import { Badge, Card, IconText, Row, Stack, Text, Touchable } from '@/components/ui';
 import { useCentreTimeText } from '@/hooks/useCentreTimeText';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -33,7 +33,7 @@ export function StaffAppointmentCard({ appointment, showDate }: StaffAppointment
             <Stack fill gap="xxs">
               <Row wrap gap="xs" justify="space-between">
                 <Text variant="cardTitle">{appointment.patientName}</Text>
-                {!showDate && <StatusBadge appointment={appointment} />}
+                {!showDate && <AppointmentStatusBadge appointment={appointment} />}
               </Row>
               <Text variant="metadata" color="muted">
                 {appointment.serviceName}

@@ -13,12 +13,13 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { CURRENCY_OPTIONS } from '@/constants/money';
 import { useArea, useLocalizedName } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { InboxDetail } from '@/types/generated';
 import { formatWeekdayDate } from '@/utils/dates';
-import { CURRENCY_OPTIONS, formatPriceRange, parsePrice } from '@/utils/money';
-import { getValidUntil, type OfferFormInput, type OfferFormOutput } from '@/utils/offerForm';
+import { formatPriceRange, parsePrice } from '@/utils/money';
+import { getValidUntil, type OfferFormInput, type OfferFormOutput } from '@/utils/schemas/offers';
 
 const DAYS_VALID_OPTIONS = [3, 7, 10, 14];
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '@/components/device/DateTimeField';
 import { ConfirmSheet } from '@/components/ui';
-import { MAX_CLOSED_DATES } from '@/constants/centres';
+import { MAX_CLOSED_DATE_COUNT } from '@/constants/centres';
 import { useUpdateClosedDates } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
 import { formatIsoDate } from '@/utils/dates';
@@ -23,7 +23,7 @@ export function ClosedDatesSheet({
   const last = chosenLast < first ? first : chosenLast;
   const addedDates = eachDayOfInterval({ start: parseISO(first), end: parseISO(last) });
   const closedDates = [...new Set([...centre.closedDates, ...addedDates.map(formatIsoDate)])];
-  const isOverLimit = closedDates.length > MAX_CLOSED_DATES;
+  const isOverLimit = closedDates.length > MAX_CLOSED_DATE_COUNT;
 
   return (
     <ConfirmSheet
@@ -49,7 +49,7 @@ export function ClosedDatesSheet({
         label={t('closedDates.last')}
         value={last}
         minimumDate={first}
-        error={isOverLimit ? t('closedDates.tooMany', { count: MAX_CLOSED_DATES }) : undefined}
+        error={isOverLimit ? t('closedDates.tooMany', { count: MAX_CLOSED_DATE_COUNT }) : undefined}
         onChange={setLast}
       />
     </ConfirmSheet>

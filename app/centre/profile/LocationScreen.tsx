@@ -7,7 +7,7 @@ import { CityField } from '@/components/cities/CityField';
 import { FormTextField } from '@/components/ui';
 import { useUpdateLocation } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
-import { createLocationSchema } from '@/utils/centreSchemas';
+import { createLocationSchema } from '@/utils/schemas/centres';
 import { formatPosition } from '@/utils/geo';
 
 import { CurrentLocationButton } from './CurrentLocationButton';

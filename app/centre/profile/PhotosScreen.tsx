@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, EmptyState, IconText, Row } from '@/components/ui';
-import { MAX_CENTRE_PHOTOS } from '@/constants/centres';
+import { MAX_CENTRE_PHOTO_COUNT } from '@/constants/centres';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { type FileSource, useFilePicker } from '@/hooks/useFilePicker';
 import { useOwnCentre, useUploadCentrePhoto } from '@/hooks/useOwnCentre';
@@ -17,7 +17,7 @@ export function PhotosScreen() {
   const upload = useUploadCentrePhoto();
   const showError = useErrorToast();
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const remainingCount = MAX_CENTRE_PHOTOS - photos.length;
+  const remainingCount = MAX_CENTRE_PHOTO_COUNT - photos.length;
 
   async function addPhotos(source: FileSource) {
     // One at a time, so that they keep the order in which they were picked.
@@ -36,7 +36,7 @@ export function PhotosScreen() {
         onPress: () => setIsChoosingSource(true),
       }}
     >
-      <IconText icon="globe-outline" text={t('photos.note', { count: MAX_CENTRE_PHOTOS })} />
+      <IconText icon="globe-outline" text={t('photos.note', { count: MAX_CENTRE_PHOTO_COUNT })} />
       {photos.length > 0 ? (
         <Row wrap justify="space-between" gap="sm">
           {photos.map((photo, index) => (

@@ -2,10 +2,11 @@ import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field, FormTextField, IconText, Row, SegmentedControl, Stack } from '@/components/ui';
+import { CURRENCY_OPTIONS } from '@/constants/money';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { ServiceInput } from '@/types/generated';
-import { parsePriceRange, PRICING_KINDS, type ServiceFields } from '@/utils/centreSchemas';
-import { CURRENCY_OPTIONS, formatPriceRange } from '@/utils/money';
+import { parsePriceRange, PRICING_KINDS, type ServiceFields } from '@/utils/schemas/centres';
+import { formatPriceRange } from '@/utils/money';
 
 export function PriceFields({
   form,

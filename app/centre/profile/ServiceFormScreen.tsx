@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaChip } from '@/components/areas';
 import { ChipGroup, Field, FormTextField } from '@/components/ui';
+import { DEFAULT_CURRENCY } from '@/constants/money';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useAreas } from '@/hooks/useAreas';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useArchiveService, useSaveService } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
-import { createServiceSchema, type ServiceFields, toServiceFields } from '@/utils/centreSchemas';
+import { createServiceSchema, type ServiceFields, toServiceFields } from '@/utils/schemas/centres';
 
 import { CentreLoader, EditorForm } from './EditorLayout';
 import { PriceFields } from './PriceFields';
@@ -23,7 +24,7 @@ const NEW_SERVICE: Omit<ServiceFields, 'areaId'> = {
   pricing: 'range',
   priceMin: '',
   priceMax: '',
-  currency: 'TRY',
+  currency: DEFAULT_CURRENCY,
 };
 
 export function ServiceFormScreen({ route }: ScreenProps<'CentreServiceForm'>) {

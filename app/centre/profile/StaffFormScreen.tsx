@@ -8,7 +8,7 @@ import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useDeleteStaff, useSaveStaff } from '@/hooks/useOwnCentre';
 import type { CentreStaff } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
-import { createStaffSchema } from '@/utils/centreSchemas';
+import { createStaffSchema } from '@/utils/schemas/centres';
 
 import { CentreLoader, EditorForm } from './EditorLayout';
 import { RemovalButton } from './RemovalButton';

@@ -18,7 +18,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import type { AppointmentSegment, AppointmentView } from '@/types/generated';
 import { formatMonthYear } from '@/utils/dates';
 
-const segments = ['upcoming', 'past'] as const;
+const SEGMENTS = ['upcoming', 'past'] as const;
 
 export function AppointmentsScreen() {
   const { t } = useTranslation('appointments');
@@ -51,7 +51,7 @@ export function AppointmentsScreen() {
   const header = (
     <LargeHeader title={t('title')}>
       <SegmentedControl
-        options={segments.map((value) => ({ value, label: t(`list.${value}`) }))}
+        options={SEGMENTS.map((value) => ({ value, label: t(`list.${value}`) }))}
         value={segment}
         onChange={setSegment}
       />

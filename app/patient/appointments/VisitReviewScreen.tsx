@@ -19,17 +19,17 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { maxTextLengths } from '@/constants/appointments';
+import { MAX_TEXT_LENGTHS } from '@/constants/appointments';
 import { showToast } from '@/context/toast';
 import { useAppointment, useCreateReview } from '@/hooks/useAppointments';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { AppointmentView, ReviewCreation } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
-import { createReviewSchema } from '@/utils/appointmentSchemas';
+import { createReviewSchema } from '@/utils/schemas/appointments';
 import { formatDate } from '@/utils/dates';
 
-const ratingNames = ['prompt', 'poor', 'fair', 'good', 'veryGood', 'excellent'] as const;
+const RATING_NAMES = ['prompt', 'poor', 'fair', 'good', 'veryGood', 'excellent'] as const;
 
 export function VisitReviewScreen({ route, navigation }: ScreenProps<'VisitReview'>) {
   const { t } = useTranslation(['appointments', 'common']);
@@ -110,7 +110,8 @@ function ReviewFields({ appointment, control }: ReviewFieldsProps) {
           color={fieldState.error ? 'error' : 'secondary'}
           align="center"
         >
-          {fieldState.error?.message ?? t(`review.ratings.${ratingNames[field.value] ?? 'prompt'}`)}
+          {fieldState.error?.message ??
+            t(`review.ratings.${RATING_NAMES[field.value] ?? 'prompt'}`)}
         </Text>
       </Card>
       <FormTextField
@@ -118,7 +119,7 @@ function ReviewFields({ appointment, control }: ReviewFieldsProps) {
         name="text"
         label={t('review.textLabel')}
         placeholder={t('review.textPlaceholder')}
-        characterLimit={maxTextLengths.review}
+        characterLimit={MAX_TEXT_LENGTHS.review}
         multiline
       />
       <Notice icon="shield-checkmark" message={t('review.privacy')} />

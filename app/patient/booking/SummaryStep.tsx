@@ -11,7 +11,7 @@ import {
   StepHeading,
   TextLink,
 } from '@/components/ui';
-import { maxTextLengths } from '@/constants/appointments';
+import { MAX_TEXT_LENGTHS } from '@/constants/appointments';
 import { useCentreTimeText } from '@/hooks/useCentreTimeText';
 import type { DatedSlot } from '@/utils/slots';
 
@@ -63,7 +63,7 @@ export function SummaryStep({ wizard, slot, options, service }: SummaryStepProps
           name="note"
           label={t('summary.noteLabel')}
           placeholder={t('summary.notePlaceholder')}
-          characterLimit={maxTextLengths.note}
+          characterLimit={MAX_TEXT_LENGTHS.note}
           multiline
         />
         {wizard.replacesAppointmentId ? (

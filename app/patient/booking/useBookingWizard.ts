@@ -9,7 +9,7 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 import { toApiError } from '@/services/api/errors';
 import type { BookingOptions } from '@/types/generated';
 import type { RootRoutes } from '@/types/navigation';
-import { createNoteSchema } from '@/utils/appointmentSchemas';
+import { createNoteSchema } from '@/utils/schemas/appointments';
 import type { DatedSlot } from '@/utils/slots';
 
 type BookingStep = 'service' | 'time' | 'summary';

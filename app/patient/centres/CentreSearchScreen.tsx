@@ -12,7 +12,11 @@ import {
   Row,
   Screen,
 } from '@/components/ui';
-import { MAX_COMPARED_CENTRES, MAX_SEARCH_LENGTH, MIN_COMPARED_CENTRES } from '@/constants/centres';
+import {
+  MAX_COMPARED_CENTRE_COUNT,
+  MAX_SEARCH_LENGTH,
+  MIN_COMPARED_CENTRE_COUNT,
+} from '@/constants/centres';
 import { showToast } from '@/context/toast';
 import { useCentreSearch } from '@/hooks/useCentreSearch';
 import { useOrigin } from '@/hooks/useOrigin';
@@ -43,10 +47,10 @@ export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSea
   function toggleCompared(centreId: string) {
     if (comparedIds.includes(centreId)) {
       setComparedIds(comparedIds.filter((id) => id !== centreId));
-    } else if (comparedIds.length < MAX_COMPARED_CENTRES) {
+    } else if (comparedIds.length < MAX_COMPARED_CENTRE_COUNT) {
       setComparedIds([...comparedIds, centreId]);
     } else {
-      showToast(t('compare.limit', { count: MAX_COMPARED_CENTRES }));
+      showToast(t('compare.limit', { count: MAX_COMPARED_CENTRE_COUNT }));
     }
   }
 
@@ -56,7 +60,7 @@ export function CentreSearchScreen({ navigation, route }: ScreenProps<'CentreSea
     setFilters({});
   }
 
-  const canCompare = comparedIds.length >= MIN_COMPARED_CENTRES;
+  const canCompare = comparedIds.length >= MIN_COMPARED_CENTRE_COUNT;
   const footer = comparedIds.length > 0 && (
     <Row gap="sm">
       <Button variant="text" label={t('compare.clear')} onPress={() => setComparedIds([])} />

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import {
   BottomSheet,
@@ -16,7 +15,7 @@ import { MAX_REPLY_LENGTH } from '@/constants/centres';
 import { showToast } from '@/context/toast';
 import { useReplyToReview } from '@/hooks/useOwnCentre';
 import type { CentreReview } from '@/types/generated';
-import { countCodePoints } from '@/utils/text';
+import { createReplySchema } from '@/utils/schemas/centres';
 
 interface ReplySheetProps {
   review: CentreReview;
@@ -28,18 +27,8 @@ interface ReplySheetProps {
 export function ReplySheet({ review, visible, onClose }: ReplySheetProps) {
   const { t } = useTranslation('centres');
   const reply = useReplyToReview(review.id);
-  const schema = z.object({
-    text: z
-      .string()
-      .trim()
-      .min(1, t('reviews.replyRequired'))
-      .refine(
-        (text) => countCodePoints(text) <= MAX_REPLY_LENGTH,
-        t('reviews.replyTooLong', { count: MAX_REPLY_LENGTH }),
-      ),
-  });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(createReplySchema(t)),
     defaultValues: { text: '' },
   });
   const submit = handleSubmit((body) =>

@@ -23,7 +23,7 @@ import { useMedication, useMedicationActions } from '@/hooks/useMedications';
 import type { MedicationDetails } from '@/types/health';
 import type { ScreenProps } from '@/types/navigation';
 import { formatIsoDate } from '@/utils/dates';
-import { createDefaultMedication, createMedicationSchema } from '@/utils/medicationForm';
+import { createDefaultMedication, createMedicationSchema } from '@/utils/schemas/health';
 
 export function MedicationEditorScreen({
   navigation,

@@ -6,8 +6,8 @@ import { PhotoThumbnail } from '@/components/attachments/PhotoThumbnail';
 import { IconButton, IconText, IconTile, Row, Stack, Text } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
-import { useDraftPhotoUri } from '@/hooks/useDraftFiles';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useStoredPhotoUri } from '@/hooks/useStoredPhotoUri';
 import type { DraftFile } from '@/types/requestDraft';
 import { formatFileSize } from '@/utils/fileSize';
 import { isLocalFile } from '@/utils/requestDraft';
@@ -86,7 +86,7 @@ function FilePreview({ file }: { file: DraftFile }) {
 
 function LocalPhoto({ file }: { file: DraftFile }) {
   const styles = useStyles();
-  const uri = useDraftPhotoUri(file);
+  const uri = useStoredPhotoUri(file);
   return (
     <View style={styles.preview}>
       {uri && <AttachmentImage cacheKey={file.id} uri={uri} fileName={file.name} />}

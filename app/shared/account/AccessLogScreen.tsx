@@ -5,15 +5,15 @@ import { AccessGrantList } from '@/components/privacy/AccessGrantList';
 import { AccessHistoryList } from '@/components/privacy/AccessHistoryList';
 import { BackHeader, Screen, SegmentedControl } from '@/components/ui';
 
-const segments = ['history', 'current'] as const;
+const SEGMENTS = ['history', 'current'] as const;
 
 export function AccessLogScreen() {
   const { t } = useTranslation('privacy');
-  const [segment, setSegment] = useState<(typeof segments)[number]>('history');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('history');
   const header = (
     <BackHeader title={t('access.title')}>
       <SegmentedControl
-        options={segments.map((value) => ({ value, label: t(`access.${value}`) }))}
+        options={SEGMENTS.map((value) => ({ value, label: t(`access.${value}`) }))}
         value={segment}
         onChange={setSegment}
       />

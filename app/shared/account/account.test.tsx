@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 
 import { ConsentSheet } from '@/components/consent/ConsentSheet';
 import { useSessionStore } from '@/context/sessionStore';
-import { useAccountData } from '@/hooks/useAccountData';
+import { useReportUnsyncedRecords } from '@/hooks/useUnsyncedRecords';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { createPatient, createStaff } from '@/tests/users';
@@ -24,7 +24,7 @@ async function saveWaterGoal(text: string) {
 }
 
 function UnsyncedRecords({ children }: PropsWithChildren) {
-  useAccountData({ hasUnsyncedRecords: true });
+  useReportUnsyncedRecords(true);
   return children;
 }
 

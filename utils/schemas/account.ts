@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { displayNameLength, minBirthYear, waterGoalRangeMl } from '@/constants/account';
+import { DISPLAY_NAME_LENGTH, MIN_BIRTH_YEAR, WATER_GOAL_ML } from '@/constants/account';
 
-import { countCodePoints } from './text';
-import { parseMillilitres } from './water';
+import { countCodePoints } from '../text';
+import { createMillilitresSchema, createTextSchema } from './fields';
 
 type Translate = TFunction<'auth'>;
 
@@ -20,13 +20,12 @@ export function createEmailSchema(t: Translate) {
 }
 
 export function createNameSchema(t: Translate) {
-  const { min, max } = displayNameLength;
+  const { min, max } = DISPLAY_NAME_LENGTH;
   return z.object({
-    displayName: z
-      .string()
-      .trim()
-      .refine((name) => countCodePoints(name) >= min, t('details.nameRequired'))
-      .refine((name) => countCodePoints(name) <= max, t('details.nameTooLong', { max })),
+    displayName: createTextSchema(max, t('details.nameTooLong', { max })).refine(
+      (name) => countCodePoints(name) >= min,
+      t('details.nameRequired'),
+    ),
   });
 }
 
@@ -37,7 +36,7 @@ export function createInviteSchema(t: Translate) {
 export function createPatientDetailsSchema(t: Translate) {
   const currentYear = new Date().getFullYear();
   const isValidYear = (year: number) =>
-    Number.isInteger(year) && year >= minBirthYear && year <= currentYear;
+    Number.isInteger(year) && year >= MIN_BIRTH_YEAR && year <= currentYear;
   return createNameSchema(t).extend({
     birthYear: z
       .string()
@@ -45,18 +44,12 @@ export function createPatientDetailsSchema(t: Translate) {
       .transform((text) => (text === '' ? null : Number(text)))
       .refine(
         (year) => year === null || isValidYear(year),
-        t('details.birthYearInvalid', { min: minBirthYear, max: currentYear }),
+        t('details.birthYearInvalid', { min: MIN_BIRTH_YEAR, max: currentYear }),
       ),
     city: z.string().min(1, t('details.cityRequired')),
   });
 }
 
 export function createWaterGoalSchema(rangeMessage: string) {
-  const { min, max } = waterGoalRangeMl;
-  return z.object({
-    waterGoalMl: z
-      .string()
-      .transform(parseMillilitres)
-      .pipe(z.number(rangeMessage).min(min, rangeMessage).max(max, rangeMessage)),
-  });
+  return z.object({ waterGoalMl: createMillilitresSchema(WATER_GOAL_ML, rangeMessage) });
 }

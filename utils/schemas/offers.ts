@@ -1,16 +1,13 @@
-import { addDays, parseISO } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { CURRENCIES, PRICE_UPPER_BOUND } from '@/constants/money';
 import { MAX_OFFER_NOTE_LENGTH } from '@/constants/requests';
 import type { InboxDetail } from '@/types/generated';
 
-import { formatIsoDate } from './dates';
-import { parsePrice } from './money';
-import { countCodePoints } from './text';
-
-/** The server stores 10 digits before the decimal point. */
-const PRICE_UPPER_BOUND = 1e10;
+import { shiftDate } from '../dates';
+import { parsePrice } from '../money';
+import { createTextSchema } from './fields';
 
 function createPriceSchema(t: TFunction<'inbox'>) {
   return z
@@ -29,7 +26,7 @@ export function createOfferSchema(t: TFunction<'inbox'>) {
   const price = createPriceSchema(t);
   return z
     .object({
-      currency: z.enum(['TRY', 'EUR', 'USD']),
+      currency: z.enum(CURRENCIES),
       priceMin: z.string().trim().min(1, t('form.priceRequired')).pipe(price),
       priceMax: z
         .string()
@@ -37,13 +34,10 @@ export function createOfferSchema(t: TFunction<'inbox'>) {
         .pipe(price.nullable()),
       inclusionIds: z.array(z.string()),
       daysValid: z.number(),
-      note: z
-        .string()
-        .trim()
-        .refine(
-          (note) => countCodePoints(note) <= MAX_OFFER_NOTE_LENGTH,
-          t('form.noteTooLong', { limit: MAX_OFFER_NOTE_LENGTH }),
-        ),
+      note: createTextSchema(
+        MAX_OFFER_NOTE_LENGTH,
+        t('form.noteTooLong', { limit: MAX_OFFER_NOTE_LENGTH }),
+      ),
     })
     .transform((offer) => ({ ...offer, priceMax: offer.priceMax ?? offer.priceMin }))
     .refine(({ priceMin, priceMax }) => Number(priceMin) <= Number(priceMax), {
@@ -60,7 +54,7 @@ export function getValidUntil(
   { centreDate, maxValidUntil }: Pick<InboxDetail, 'centreDate' | 'maxValidUntil'>,
   daysValid: number,
 ): { date: string; isCapped: boolean } {
-  const date = formatIsoDate(addDays(parseISO(centreDate), daysValid));
+  const date = shiftDate(centreDate, daysValid);
   return date >= maxValidUntil
     ? { date: maxValidUntil, isCapped: true }
     : { date, isCapped: false };

@@ -1,6 +1,6 @@
 import { i18n } from '@/services/i18n';
 
-import { createOfferSchema, getValidUntil } from './offerForm';
+import { createOfferSchema, getValidUntil } from './offers';
 
 function parseOffer(priceMin: string, priceMax: string) {
   const offer = { priceMin, priceMax, currency: 'TRY', inclusionIds: [], daysValid: 7, note: '' };

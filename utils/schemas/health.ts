@@ -1,12 +1,15 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { MEDICATION_DOSE_MAX_LENGTH, MEDICATION_NAME_MAX_LENGTH } from '@/constants/health';
+import {
+  MAX_MEDICATION_DOSE_LENGTH,
+  MAX_MEDICATION_NAME_LENGTH,
+  WATER_AMOUNT_ML,
+} from '@/constants/health';
 import type { MedicationDetails } from '@/types/health';
 
-import { formatIsoDate } from './dates';
-import { shiftDate } from './doses';
-import { countCodePoints } from './text';
+import { formatIsoDate, shiftDate } from '../dates';
+import { createMillilitresSchema, createTextSchema } from './fields';
 
 /** Offered in this order as times are added, until the patient picks their own. */
 const DEFAULT_TIMES = ['08:00', '20:00', '14:00', '23:00', '11:00', '17:00'] as const;
@@ -29,17 +32,13 @@ export function createDefaultMedication(today: string): MedicationDetails {
 export function createMedicationSchema(
   t: TFunction<'health'>,
 ): z.ZodType<MedicationDetails, MedicationDetails> {
-  const createTextSchema = (max: number) =>
-    z
-      .string()
-      .trim()
-      .refine((text) => countCodePoints(text) <= max, t('editor.tooLong', { max }));
+  const createLimitedText = (max: number) => createTextSchema(max, t('editor.tooLong', { max }));
 
   return z
     .object({
-      name: createTextSchema(MEDICATION_NAME_MAX_LENGTH).min(1, t('editor.nameRequired')),
+      name: createLimitedText(MAX_MEDICATION_NAME_LENGTH).min(1, t('editor.nameRequired')),
       rxcui: z.string().nullable(),
-      dose: createTextSchema(MEDICATION_DOSE_MAX_LENGTH),
+      dose: createLimitedText(MAX_MEDICATION_DOSE_LENGTH),
       times: z.array(z.string()),
       startDate: z.string(),
       endDate: z.string().nullable(),
@@ -55,4 +54,9 @@ export function createMedicationSchema(
         addIssue(['endDate'], t('editor.endBeforeStart'));
     })
     .transform((details) => ({ ...details, times: [...details.times].sort() }));
+}
+
+export function createWaterAmountSchema(t: TFunction<'health'>) {
+  const message = t('water.customError', WATER_AMOUNT_ML);
+  return z.object({ amountMl: createMillilitresSchema(WATER_AMOUNT_ML, message) });
 }

@@ -1,42 +1,44 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { SERVICE_DURATION_MINUTES } from '@/constants/centres';
-import type { CentreLocation, CentreService, Currency, ServiceInput } from '@/types/generated';
+import {
+  CENTRE_TEXT_LENGTHS,
+  MAX_REPLY_LENGTH,
+  SERVICE_DURATION_MINUTES,
+} from '@/constants/centres';
+import { CURRENCIES, PRICE_UPPER_BOUND } from '@/constants/money';
+import type { CentreLocation, CentreService, ServiceInput } from '@/types/generated';
 import type { Language } from '@/types/i18n';
 
-import { isPositionInRange, parsePosition } from './geo';
-import { formatAmount, parsePrice } from './money';
-import { countCodePoints } from './text';
+import { isPositionInRange, parsePosition } from '../geo';
+import { formatAmount, parsePrice } from '../money';
+import { countCodePoints } from '../text';
+import { createTextSchema } from './fields';
 
 export const PRICING_KINDS = ['range', 'free', 'onRequest'] as const;
-const CURRENCIES = ['TRY', 'EUR', 'USD'] as const satisfies Currency[];
-/** The server stores ten digits before the decimal separator. */
-const PRICE_LIMIT = 1e10;
 
 type Translate = TFunction<'centreEditor'>;
 
-function createTextSchema(t: Translate, minLength: number, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCodePoints(text) >= minLength, t('tooShort', { count: minLength }))
-    .refine((text) => countCodePoints(text) <= maxLength, t('tooLong', { count: maxLength }));
+function createBoundedText(t: Translate, { min, max }: { min: number; max: number }) {
+  return createTextSchema(max, t('tooLong', { count: max })).refine(
+    (text) => countCodePoints(text) >= min,
+    t('tooShort', { count: min }),
+  );
 }
 
 export function createStaffSchema(t: Translate) {
   return z.object({
-    fullName: createTextSchema(t, 2, 80),
-    title: createTextSchema(t, 0, 30),
-    specialty: createTextSchema(t, 2, 80),
+    fullName: createBoundedText(t, CENTRE_TEXT_LENGTHS.fullName),
+    title: createBoundedText(t, CENTRE_TEXT_LENGTHS.title),
+    specialty: createBoundedText(t, CENTRE_TEXT_LENGTHS.specialty),
   });
 }
 
 export function createLocationSchema(t: Translate) {
   return z
     .object({
-      address: createTextSchema(t, 5, 200),
-      district: createTextSchema(t, 0, 60),
+      address: createBoundedText(t, CENTRE_TEXT_LENGTHS.address),
+      district: createBoundedText(t, CENTRE_TEXT_LENGTHS.district),
       city: z.string(),
       coordinates: z.string().transform((text, context) => {
         const position = parsePosition(text);
@@ -68,7 +70,8 @@ function findPriceProblem(fields: z.infer<typeof priceFields>) {
   const range = parsePriceRange(fields);
   for (const field of ['priceMin', 'priceMax'] as const) {
     if (range[field] === null) return { field, problem: 'priceInvalid' } as const;
-    if (Number(range[field]) >= PRICE_LIMIT) return { field, problem: 'priceTooHigh' } as const;
+    if (Number(range[field]) >= PRICE_UPPER_BOUND)
+      return { field, problem: 'priceTooHigh' } as const;
   }
   const isOrdered = Number(range.priceMin) <= Number(range.priceMax);
   return isOrdered ? null : ({ field: 'priceMax', problem: 'priceOrder' } as const);
@@ -80,7 +83,7 @@ export function createServiceSchema(t: Translate) {
     /^\d+$/.test(text) && Number(text) >= min && Number(text) <= max;
   return priceFields
     .extend({
-      name: createTextSchema(t, 2, 100),
+      name: createBoundedText(t, CENTRE_TEXT_LENGTHS.serviceName),
       areaId: z.string(),
       duration: z.string().trim().refine(isDuration, t('services.durationInvalid', { min, max })),
       currency: z.enum(CURRENCIES),
@@ -120,4 +123,11 @@ export function toServiceFields(service: CentreService, language: Language): Ser
     priceMin: formatAmount(priceMin, language),
     priceMax: priceMax === null || priceMax === priceMin ? '' : formatAmount(priceMax, language),
   };
+}
+
+export function createReplySchema(t: TFunction<'centres'>) {
+  const tooLongMessage = t('reviews.replyTooLong', { count: MAX_REPLY_LENGTH });
+  return z.object({
+    text: createTextSchema(MAX_REPLY_LENGTH, tooLongMessage).min(1, t('reviews.replyRequired')),
+  });
 }

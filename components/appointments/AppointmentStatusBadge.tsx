@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui';
 import type { Tone } from '@/constants/palette';
 import type { AppointmentView } from '@/types/generated';
 
-const statusTones = {
+const STATUS_TONES = {
   requested: 'warning',
   confirmed: 'success',
   declined: 'error',
@@ -15,10 +15,10 @@ const statusTones = {
   rescheduled: 'neutral',
 } satisfies Record<string, Tone>;
 
-export function StatusBadge({ appointment }: { appointment: AppointmentView }) {
+export function AppointmentStatusBadge({ appointment }: { appointment: AppointmentView }) {
   const { t } = useTranslation('appointments');
   const { status, closureCause } = appointment;
   const name =
     closureCause === 'unanswered' || closureCause === 'rescheduled' ? closureCause : status;
-  return <Badge label={t(`status.${name}`)} tone={statusTones[name]} />;
+  return <Badge label={t(`status.${name}`)} tone={STATUS_TONES[name]} />;
 }
