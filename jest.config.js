@@ -1,3 +1,6 @@
+// Tests that need another time zone call `setUpTimeZones`.
+process.env.TZ = 'Europe/Istanbul';
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -27,7 +30,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, a file's first test also transforms the modules that load lazily.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     // Pure logic is the same on both platforms; screens and device modules are not.

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui';
 import { useConsentSheet } from '@/context/consentSheetStore';
 import { errorResponse, stubApi } from '@/tests/api';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { pressButton } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
 import { registerPushTokenMutation } from '@/types/generated/@tanstack/react-query.gen';
 
@@ -20,7 +21,7 @@ test('an action taken offline says so at once', async () => {
   deviceServices.controls.setIsOnline(false);
   renderWithProviders(<SaveButton />, { deviceServices });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
 });
@@ -29,7 +30,7 @@ test('an action that needs consent opens the consent sheet', async () => {
   stubApi({ 'PUT /me/push-token': errorResponse(403, 'consent_required') });
   renderWithProviders(<SaveButton />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await waitFor(() => expect(useConsentSheet.getState().isOpen).toBe(true));
 });

@@ -63,6 +63,11 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
   throw new AxiosError(`HTTP ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
 }
 
+/** The bodies that have been sent to `route`, oldest first. */
+export function getSentBodies(route: string): unknown[] {
+  return requests.filter((request) => request.route === route).map(({ body }) => body);
+}
+
 export function resetApiStubs(): void {
   stubs = {};
   requests = [];

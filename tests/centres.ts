@@ -1,10 +1,4 @@
-import type {
-  Area,
-  CentreCard,
-  CentreReview,
-  CentreService,
-  ManagedCentre,
-} from '@/types/generated';
+import type { CentreCard, CentreReview, CentreService, ManagedCentre } from '@/types/generated';
 
 const summary = {
   id: 'centre-1',
@@ -15,11 +9,6 @@ const summary = {
   ratingAvg: 4.75,
   reviewCount: 4,
 };
-
-export const centreAreas: Area[] = [
-  { id: 'dental', nameEn: 'Dental', nameTr: 'Diş', icon: 'tooth', tone: 'accent', inclusions: [] },
-  { id: 'eye', nameEn: 'Eye', nameTr: 'Göz', icon: 'eye', tone: 'teal', inclusions: [] },
-];
 
 export function createCentreCard(overrides: Partial<CentreCard> = {}): CentreCard {
   return {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { runInThisContext } from 'node:vm';
 
 import { EMPTY_HEALTH_DATA, applyEdits } from '@/services/sync/healthData';
 import { createHealthStore } from '@/services/sync/healthStore';
@@ -98,18 +97,4 @@ export function stubHealthApi(isValid: (record: HealthRecord) => boolean = () =>
     },
   });
   return changes;
-}
-
-/** Returns the function that changes the time zone until the end of the current test. */
-export function setUpTimeZones(): (timeZone: string) => void {
-  // Jest gives each file a copy of `process.env`, and only the real one affects `Date`.
-  const { env }: NodeJS.Process = runInThisContext('process');
-  const originalTimeZone = env.TZ;
-  afterEach(() => {
-    if (originalTimeZone === undefined) delete env.TZ;
-    else env.TZ = originalTimeZone;
-  });
-  return (timeZone) => {
-    env.TZ = timeZone;
-  };
 }

@@ -1,4 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { HealthScope } from '@/app/patient/health/HealthScope';
@@ -24,23 +23,19 @@ function LoadedHealthScope({ children }: PropsWithChildren) {
   );
 }
 
-export interface Setup {
+export interface HealthSetup {
   records?: HealthRecord[];
   profile?: Partial<User>;
   permission?: PermissionStatus;
 }
 
-export async function createOptions({ records = [], profile, permission = 'granted' }: Setup = {}) {
+export async function createHealthOptions({
+  records = [],
+  profile,
+  permission = 'granted',
+}: HealthSetup = {}) {
   const user = createPatient(profile);
   const deviceServices = createFakeDeviceServices({ permissions: { notifications: permission } });
   await storeHealthRecords(deviceServices, user.id, records);
   return { user, deviceServices, wrapper: LoadedHealthScope };
-}
-
-/** Needs fake timers. */
-export const flushEffects = (elapsedMs = 0) => act(() => jest.advanceTimersByTimeAsync(elapsedMs));
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushEffects();
 }

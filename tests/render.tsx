@@ -1,7 +1,7 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render, renderHook } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { OverlayProvider } from '@/components/ui';
@@ -49,9 +49,6 @@ function createEnvironment({
   wrapper: FeatureProviders = ({ children }) => children,
 }: RenderOptions) {
   const queryClient = createQueryClient(useConsentSheet.getState().open);
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  // A garbage collection timer would keep Jest from exiting.
-  queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
   const realtime = createFakeRealtime();
   /** Receives each action that leaves the rendered screen, such as `navigate` or `goBack`. */
   const onNavigate = jest.fn<void, [NavigationAction]>();
@@ -116,9 +113,4 @@ export function renderScreen<Name extends keyof RootRoutes>(
     { wrapper: Providers },
   );
   return { ...controls, unmount: result.unmount };
-}
-
-export function renderHookWithProviders<Result>(hook: () => Result, options: RenderOptions = {}) {
-  const { Providers, controls } = createEnvironment(options);
-  return { ...controls, ...renderHook(hook, { wrapper: Providers }) };
 }

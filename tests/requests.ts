@@ -1,23 +1,10 @@
 import type {
-  Area,
   AttachmentSummary,
   InboxDetail,
   OfferDetail,
   RequestDetail,
   TargetCentre,
 } from '@/types/generated';
-
-export const dentalArea: Area = {
-  id: 'dental',
-  nameEn: 'Dental',
-  nameTr: 'Diş',
-  icon: 'tooth-outline',
-  tone: 'accent',
-  inclusions: [
-    { id: 'imaging', nameEn: 'X-ray', nameTr: 'Röntgen' },
-    { id: 'crown', nameEn: 'Crown', nameTr: 'Kaplama' },
-  ],
-};
 
 export const COMPLAINT = 'My back tooth aches when I drink something cold.';
 

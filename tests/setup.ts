@@ -1,4 +1,5 @@
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { configureApi } from '@/services/api/client';
@@ -27,6 +28,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 
+// The preset reports version 1000.0, for which React Navigation loads a deprecated module.
+const { major, minor, patch } = jest.requireActual('react-native').ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+const SCREEN_TEST_TIME = new Date('2027-01-11T12:00:00Z');
+const isScreenTest = expect.getState().testPath?.endsWith('.tsx');
+
 // A cache's garbage collection timers would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -36,8 +44,17 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
+  // `findBy` and `waitFor` advance a fake clock, so their timeout does not depend on machine load.
+  if (isScreenTest) jest.useFakeTimers({ now: SCREEN_TEST_TIME });
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
   configureApi({ baseUrl: TEST_API_URL, getToken: () => 'token', onUnauthorized: jest.fn() });
   resetApiStubs();
   onlineManager.setOnline(true);
   await i18n.changeLanguage('en');
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });

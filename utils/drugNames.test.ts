@@ -6,7 +6,7 @@ import { foldText } from './text';
 const searchNames = (query: string) => searchDrugNames(query).map(({ name }) => name);
 
 describe('searchDrugNames', () => {
-  it.each([
+  test.each([
     ['KOLSISIN', 'Kolşisin'],
     ['ınsulın glarj', 'İnsülin glarjin'],
     ['aferin', 'A-Ferin'],
@@ -16,29 +16,29 @@ describe('searchDrugNames', () => {
     expect(searchNames(query)[0]).toBe(expected);
   });
 
-  it('ranks a prefix above a match inside a name', () => {
+  test('ranks a prefix above a match inside a name', () => {
     expect(searchNames('omeprazole')).toEqual(['Omeprazole', 'Esomeprazole']);
   });
 
-  it.each(['paracetamol', 'parasetamol'])('gives %s the rxcui of acetaminophen', (query) => {
+  test.each(['paracetamol', 'parasetamol'])('gives %s the rxcui of acetaminophen', (query) => {
     expect(searchDrugNames(query)[0]?.rxcui).toBe('161');
   });
 
-  it('returns at most `limit` names', () => {
+  test('returns at most `limit` names', () => {
     expect(searchDrugNames('in', 3)).toHaveLength(3);
   });
 
-  it.each(['', 'a', '--', 'no such medicine'])('suggests nothing for "%s"', (query) => {
+  test.each(['', 'a', '--', 'no such medicine'])('suggests nothing for "%s"', (query) => {
     expect(searchDrugNames(query)).toEqual([]);
   });
 });
 
 describe('the bundled list', () => {
-  it('has at least 600 names', () => {
+  test('has at least 600 names', () => {
     expect(drugNames.length).toBeGreaterThanOrEqual(600);
   });
 
-  it('has no duplicate name', () => {
+  test('has no duplicate name', () => {
     expect(new Set(drugNames.map(({ name }) => foldText(name))).size).toBe(drugNames.length);
   });
 });

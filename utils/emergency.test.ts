@@ -33,12 +33,12 @@ const EMERGENCIES = {
 
 describe('detectEmergency', () => {
   describe.each(Object.entries(EMERGENCIES))('%s', (_category, texts) => {
-    it.each(texts)('flags "%s"', (text) => {
+    test.each(texts)('flags "%s"', (text) => {
       expect(detectEmergency(text)).toBe(true);
     });
   });
 
-  it.each([
+  test.each([
     'GÖĞÜS AĞRISI',
     'gogsum sikisiyor',
     'BAYILDIM',
@@ -49,7 +49,7 @@ describe('detectEmergency', () => {
     expect(detectEmergency(text)).toBe(true);
   });
 
-  it.each([
+  test.each([
     'no chest pain',
     'She denies fever, chest pain or shortness of breath.',
     'I have not fainted',
@@ -61,7 +61,7 @@ describe('detectEmergency', () => {
     expect(detectEmergency(text)).toBe(false);
   });
 
-  it.each([
+  test.each([
     'no fever but chest pain',
     'no appetite, chest pain since noon',
     'I have never had chest pain like this',
@@ -70,7 +70,7 @@ describe('detectEmergency', () => {
     expect(detectEmergency(text)).toBe(true);
   });
 
-  it.each([
+  test.each([
     'göğüs estetiği',
     "I can't breathe through my nose",
     'diş etlerim fırçalarken çok kanıyor',
@@ -80,21 +80,21 @@ describe('detectEmergency', () => {
     expect(detectEmergency(text)).toBe(false);
   });
 
-  it.each(['I fainted ten years ago', 'felç sonrası fizik tedavi arıyoruz'])(
+  test.each(['I fainted ten years ago', 'felç sonrası fizik tedavi arıyoruz'])(
     'ignores the history in "%s"',
     (text) => {
       expect(detectEmergency(text)).toBe(false);
     },
   );
 
-  it.each(['2 yıl önce stent takıldı göğsüm ağrıyor', 'had a stroke years ago, happening again'])(
+  test.each(['2 yıl önce stent takıldı göğsüm ağrıyor', 'had a stroke years ago, happening again'])(
     'keeps history from hiding the current sign in "%s"',
     (text) => {
       expect(detectEmergency(text)).toBe(true);
     },
   );
 
-  it.each([
+  test.each([
     'He has had diabetes for years. His face is drooping.',
     'annem yıllardır tansiyon hastası, ağzı kaydı',
     'I wear glasses and have lost the vision in my left eye',
@@ -106,42 +106,42 @@ describe('detectEmergency', () => {
     expect(detectEmergency(text)).toBe(true);
   });
 
-  it.each(['A 49-year-old has a blood pressure of 220/130', 'I took 16 paracetamol 500 mg'])(
+  test.each(['A 49-year-old has a blood pressure of 220/130', 'I took 16 paracetamol 500 mg'])(
     'keeps a harmless number from hiding the dangerous one in "%s"',
     (text) => {
       expect(detectEmergency(text)).toBe(true);
     },
   );
 
-  it.each(['oxygen 98, pulse 72', 'I took 50 mg tablets'])(
+  test.each(['oxygen 98, pulse 72', 'I took 50 mg tablets'])(
     'ignores the harmless number in "%s"',
     (text) => {
       expect(detectEmergency(text)).toBe(false);
     },
   );
 
-  it('ignores a sign that its own clause calls long-standing', () => {
+  test('ignores a sign that its own clause calls long-standing', () => {
     expect(detectEmergency('I have been short of breath for years')).toBe(false);
   });
 
-  it('does not count the words of a dismissed sign towards the warning score', () => {
+  test('does not count the words of a dismissed sign towards the warning score', () => {
     expect(detectEmergency('burnumdan nefes alamıyorum')).toBe(false);
   });
 
-  it('finds a sign at the end of a long text', () => {
+  test('finds a sign at the end of a long text', () => {
     expect(detectEmergency(`${'I would like whiter teeth. '.repeat(200)}He collapsed`)).toBe(true);
   });
 });
 
 describe('classifyEmergency', () => {
-  it.each(["I don't want to live anymore", 'kendime zarar vermek istiyorum'])(
+  test.each(["I don't want to live anymore", 'kendime zarar vermek istiyorum'])(
     'classifies "%s" as self-harm',
     (text) => {
       expect(classifyEmergency(text)).toBe('selfHarm');
     },
   );
 
-  it('classifies a physical sign as medical', () => {
+  test('classifies a physical sign as medical', () => {
     expect(classifyEmergency('chest pain')).toBe('medical');
   });
 });

@@ -1,4 +1,5 @@
-import { createDoseLog, createMedication, setUpTimeZones } from '@/tests/health';
+import { createDoseLog, createMedication } from '@/tests/health';
+import { setUpTimeZones } from '@/tests/timeZones';
 import type { MedicationRecord } from '@/types/generated';
 
 import { getAnnouncedDate, planAppointmentReminders, planMedicationReminders } from './reminders';

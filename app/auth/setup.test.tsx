@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { errorResponse, stubApi } from '@/tests/api';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { createPatient } from '@/tests/users';
 
@@ -16,21 +17,18 @@ const user = createPatient({
   consentAt: null,
 });
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
-
 async function fillDetails() {
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Jonas');
-  pressButton('City');
-  fireEvent.changeText(await screen.findByLabelText('Search cities'), 'Berlin');
-  pressButton(/Use “Berlin”/);
+  await fillField('Your name', 'Jonas');
+  await pressButton('City');
+  await fillField('Search cities', 'Berlin');
+  await pressButton(/Use “Berlin”/);
 }
 
-test('the staff role leads to the invite', () => {
+test('the staff role leads to the invite', async () => {
   const { onNavigate } = renderScreen(RoleScreen, undefined, { user });
 
-  fireEvent.press(screen.getByRole('radio', { name: /I work at a health centre/ }));
-  pressButton('Continue');
+  await pressControl('radio', /I work at a health centre/);
+  await pressButton('Continue');
 
   expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({ name: 'Invite' });
 });
@@ -38,10 +36,10 @@ test('the staff role leads to the invite', () => {
 test('a refused invite keeps what was typed', async () => {
   stubApi({ 'POST /me/invite': errorResponse(422, 'invite_invalid') });
   renderScreen<'Invite'>(InviteScreen, undefined, { user });
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Derya');
-  fireEvent.changeText(screen.getByLabelText('Invite code'), 'ABCD');
+  await fillField('Your name', 'Derya');
+  await fillField('Invite code', 'ABCD');
 
-  pressButton('Join centre');
+  await pressButton('Join centre');
 
   await screen.findByText(/That invite code is wrong/);
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD');
@@ -52,7 +50,7 @@ test('onboarding sends no consent unless the box is ticked', async () => {
   renderScreen<'Onboarding'>(OnboardingScreen, undefined, { user });
   await fillDetails();
 
-  pressButton('Get started');
+  await pressButton('Get started');
 
   await waitFor(() =>
     expect(requests[0]?.body).toEqual({
@@ -68,7 +66,7 @@ test.each(['92', '2999', 'abcd'])(
   'the birth year "%s" is refused beside the field',
   async (year) => {
     renderScreen<'Onboarding'>(OnboardingScreen, undefined, { user });
-    fireEvent.changeText(screen.getByLabelText('Birth year (optional)'), year);
+    await fillField('Birth year (optional)', year);
 
     pressButton('Get started');
 

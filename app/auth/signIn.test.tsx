@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/context/sessionStore';
 import { errorResponse, stubApi } from '@/tests/api';
+import { fillField, pressButton } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { createPatient } from '@/tests/users';
 
@@ -12,17 +13,15 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 const email = 'elif@example.com';
 
-function submitEmail(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Email'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+async function submitEmail(text: string) {
+  await fillField('Email', text);
+  await pressButton('Send code');
 }
 
 function renderCodeScreen(resendAfterSeconds = 0) {
   renderScreen(CodeScreen, { email, resendAfterSeconds }, { user: null });
   return screen.getByLabelText('Code');
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('Welcome shows the intermediary disclaimer', () => {
   renderScreen(WelcomeScreen, undefined, { user: null });
@@ -34,7 +33,7 @@ test('an address typed on a Turkish keyboard is normalised', async () => {
   const requests = stubApi({});
   renderScreen(EmailScreen, undefined, { user: null });
 
-  submitEmail(' ELİF@Example.com ');
+  await submitEmail(' ELİF@Example.com ');
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ email }));
 });
@@ -42,7 +41,7 @@ test('an address typed on a Turkish keyboard is normalised', async () => {
 test('a malformed address is refused beside the field', async () => {
   renderScreen(EmailScreen, undefined, { user: null });
 
-  submitEmail('elif@example');
+  await submitEmail('elif@example');
 
   expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
 });
@@ -50,9 +49,9 @@ test('a malformed address is refused beside the field', async () => {
 test('a rate-limited user can still enter an earlier code', async () => {
   stubApi({ 'POST /auth/code': errorResponse(429, 'rate_limited') });
   const { onNavigate } = renderScreen(EmailScreen, undefined, { user: null });
-  submitEmail(email);
+  await submitEmail(email);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  await pressButton('I already have a code');
 
   await waitFor(() =>
     expect(onNavigate.mock.lastCall?.[0].payload).toMatchObject({ name: 'Code' }),
@@ -88,7 +87,6 @@ test('a server error keeps the code for a retry', async () => {
 });
 
 test('resending unlocks by the clock, after time in the background too', () => {
-  jest.useFakeTimers();
   renderCodeScreen(60);
   expect(screen.getByRole('button', { name: 'New code in 1:00' })).toBeDisabled();
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { errorResponse, stubApi } from '@/tests/api';
+import { pressButton } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
 import { createAttachment } from '@/tests/requests';
 
@@ -26,8 +27,6 @@ async function renderThumbnail() {
   await waitFor(() => expect(getImageUris()).toEqual([url]));
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a photo is never cached on disk', async () => {
   await renderThumbnail();
   expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('memory');
@@ -36,9 +35,9 @@ test('a photo is never cached on disk', async () => {
 test('a photo opened after 6 minutes loads through a new link', async () => {
   await renderThumbnail();
   const newUrl = stubLink('second');
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
+  jest.setSystemTime(Date.now() + 6 * 60_000);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open tooth.jpg' }));
+  await pressButton('Open tooth.jpg');
 
   await waitFor(() => expect(getImageUris()).toEqual([newUrl, newUrl]));
 });
@@ -46,7 +45,7 @@ test('a photo opened after 6 minutes loads through a new link', async () => {
 test('a photo whose link fails can be retried in the viewer', async () => {
   stubApi({ [LINK_ROUTE]: errorResponse(500, 'internal_error') });
   renderWithProviders(<AttachmentGallery attachments={[photo]} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Open tooth.jpg' }));
+  await pressButton('Open tooth.jpg');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   const url = stubLink('first');
 
@@ -61,7 +60,7 @@ test('a PDF opens in the system viewer under its own name', async () => {
   const document = createAttachment({ kind: 'document', fileName: name, mime: 'application/pdf' });
   const { deviceServices } = renderWithProviders(<AttachmentGallery attachments={[document]} />);
 
-  fireEvent.press(screen.getByRole('button', { name: `Open ${name}` }));
+  await pressButton(`Open ${name}`);
 
   await waitFor(() =>
     expect(deviceServices.fileViewer.openRemoteFile).toHaveBeenCalledWith({

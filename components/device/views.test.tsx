@@ -1,7 +1,8 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { pressButton } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
 
 import { DateTimePicker } from './DateTimePicker';
@@ -33,7 +34,7 @@ async function selectInNativePicker(date: Date) {
     return;
   }
   await act(async () => screen.UNSAFE_getByType(NativePicker).props.onValueChange(event, date));
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 }
 
 test.each([

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { pressButton } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
 
 import { EmergencyBanner } from './EmergencyBanner';
@@ -11,12 +12,12 @@ test('is absent for an ordinary complaint', () => {
   expect(screen.queryByRole('button', { name: 'Call 112' })).toBeNull();
 });
 
-test('opens the dialler with 112', () => {
+test('opens the dialler with 112', async () => {
   const deviceServices = createFakeDeviceServices();
   const openDialler = jest.spyOn(deviceServices.links, 'openDialler');
   renderWithProviders(<EmergencyBanner text="GÖĞÜS AĞRISI" />, { deviceServices });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Call 112' }));
+  await pressButton('Call 112');
 
   expect(openDialler).toHaveBeenCalledWith('112');
 });
@@ -26,7 +27,7 @@ test('says to use another phone when the dialler fails', async () => {
   jest.spyOn(deviceServices.links, 'openDialler').mockRejectedValue(new Error('No dialler'));
   renderWithProviders(<EmergencyBanner text="chest pain" />, { deviceServices });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Call 112' }));
+  await pressButton('Call 112');
 
   expect(await screen.findByText(/Dial 112 on any phone/)).toBeOnTheScreen();
 });

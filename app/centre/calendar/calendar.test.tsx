@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { errorResponse, pageOf, stubApi, type StubRequest } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
+import { pressButton } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { createStaff } from '@/tests/users';
 
@@ -16,8 +17,6 @@ const requested = createAppointment({
 
 let requests: StubRequest[];
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const renderCalendar = () => renderWithProviders(<CalendarScreen />, { user: createStaff() });
 
 beforeEach(() => {

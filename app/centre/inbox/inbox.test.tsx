@@ -4,9 +4,10 @@ import type { PropsWithChildren } from 'react';
 
 import { useInboxEvents } from '@/hooks/useInbox';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
-import { pressButton } from '@/tests/buttons';
+import { dentalArea } from '@/tests/areas';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
-import { COMPLAINT, createInboxDetail, createOffer, dentalArea } from '@/tests/requests';
+import { COMPLAINT, createInboxDetail, createOffer } from '@/tests/requests';
 import { createStaff } from '@/tests/users';
 import { listInboxInfiniteOptions } from '@/types/generated/@tanstack/react-query.gen';
 
@@ -98,7 +99,7 @@ describe('the offer form', () => {
   async function renderForm(price: string) {
     renderScreen(OfferFormScreen, params, options);
     await screen.findByRole('checkbox', { name: 'Crown' });
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Price from'), price));
+    await fillField('Price from', price);
   }
 
   test('echoes the amount that it read', async () => {
@@ -109,7 +110,7 @@ describe('the offer form', () => {
   test('sends decimal prices and the ticked inclusions', async () => {
     const requests = stubApi({ 'POST /inbox/request-1/offers': createInboxDetail() });
     await renderForm('1.250,50');
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Crown' }));
+    await pressControl('checkbox', 'Crown');
 
     await pressButton('Send offer');
 

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
-import { centreAreas, createCentre, createCentreService } from '@/tests/centres';
+import { dentalArea, eyeArea } from '@/tests/areas';
+import { createCentre, createCentreService } from '@/tests/centres';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { createStaff } from '@/tests/users';
 
@@ -19,14 +21,6 @@ import { StaffScreen } from './StaffScreen';
 
 const options = { user: createStaff() };
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 function getWrites() {
   return stubApi({}).filter(({ route }) => !route.startsWith('GET'));
 }
@@ -36,7 +30,9 @@ async function waitForWrite() {
   return getWrites()[0];
 }
 
-beforeEach(() => stubApi({ 'GET /areas': pageOf(centreAreas), 'GET /me/centre': createCentre() }));
+beforeEach(() =>
+  stubApi({ 'GET /areas': pageOf([dentalArea, eyeArea]), 'GET /me/centre': createCentre() }),
+);
 
 describe('overview', () => {
   test('a missing requirement opens its editor', async () => {
@@ -169,7 +165,7 @@ describe('location', () => {
 
 test('an area with a service cannot be removed', async () => {
   renderWithProviders(<AreasScreen />, options);
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Dental' }));
+  await pressControl('checkbox', 'Dental');
   expect(screen.getByText(/Archive your services in Dental/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Dental' })).toBeChecked();
 });

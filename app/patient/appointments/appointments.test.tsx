@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { createQueryClient } from '@/services/api/queryClient';
 import { pageOf, stubApi } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { pressButton } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import type { AppointmentView } from '@/types/generated';
 import {
@@ -19,9 +20,6 @@ import { VisitReviewScreen } from './VisitReviewScreen';
 
 const PATH = '/appointments/appointment-1';
 const params = { appointmentId: 'appointment-1' };
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function stubAppointment(overrides?: Partial<AppointmentView>) {
   return stubApi({ [`GET ${PATH}`]: createAppointment(overrides) });

@@ -3,18 +3,15 @@ import { Linking, Pressable } from 'react-native';
 
 import { LatestArticles } from '@/components/articles/LatestArticles';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
+import { dentalArea, eyeArea } from '@/tests/areas';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import type { VideoPlayerProps } from '@/types/device';
 import type { ArticleDetail } from '@/types/generated';
 
 import { ArticleScreen } from './ArticleScreen';
 import { ArticlesScreen } from './ArticlesScreen';
-
-const AREAS = [
-  { id: 'dental', nameEn: 'Dental', nameTr: 'Diş', icon: 'tooth-outline', tone: 'accent' },
-  { id: 'eye', nameEn: 'Eye', nameTr: 'Göz', icon: 'eye-outline', tone: 'violet' },
-];
 
 function createArticle(overrides: Partial<ArticleDetail> = {}): ArticleDetail {
   return {
@@ -41,15 +38,18 @@ async function renderArticle(
 }
 
 beforeEach(() => {
-  stubApi({ 'GET /areas': pageOf(AREAS), 'GET /articles/areas': { areaIds: ['dental'] } });
+  stubApi({
+    'GET /areas': pageOf([dentalArea, eyeArea]),
+    'GET /articles/areas': { areaIds: ['dental'] },
+  });
 });
 
 describe('ArticlesScreen', () => {
-  it('opens the pressed article', async () => {
+  test('opens the pressed article', async () => {
     stubApi({ 'GET /articles': pageOf([createArticle()]) });
     const { onNavigate } = renderWithProviders(<ArticlesScreen />);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Before an implant, 4 min read' }));
+    await pressButton('Before an implant, 4 min read');
 
     expect(onNavigate.mock.calls[0]?.[0].payload).toMatchObject({
       name: 'Article',
@@ -57,17 +57,17 @@ describe('ArticlesScreen', () => {
     });
   });
 
-  it("requests the selected area in the user's language", async () => {
+  test("requests the selected area in the user's language", async () => {
     const requests = stubApi({ 'GET /articles': pageOf([]) });
     renderWithProviders(<ArticlesScreen />);
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Dental' }));
+    await pressControl('radio', 'Dental');
 
     await screen.findByRole('button', { name: 'Show all articles' });
     expect(requests.at(-1)?.query).toEqual({ language: 'en', areaId: 'dental' });
   });
 
-  it('offers no filter for an area without articles', async () => {
+  test('offers no filter for an area without articles', async () => {
     renderWithProviders(<ArticlesScreen />);
 
     await screen.findByRole('radio', { name: 'Dental' });
@@ -75,7 +75,7 @@ describe('ArticlesScreen', () => {
     expect(screen.queryByRole('radio', { name: 'Eye' })).toBeNull();
   });
 
-  it('shows a failed load as an error and not as an empty list', async () => {
+  test('shows a failed load as an error and not as an empty list', async () => {
     stubApi({ 'GET /articles': errorResponse(500, 'internal_error') });
     renderWithProviders(<ArticlesScreen />);
 
@@ -85,13 +85,13 @@ describe('ArticlesScreen', () => {
 });
 
 describe('ArticleScreen', () => {
-  it.each(['Esen editors', /28 Sep/, /Consult a physician/])('shows %s', async (expected) => {
+  test.each(['Esen editors', /28 Sep/, /Consult a physician/])('shows %s', async (expected) => {
     await renderArticle();
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('renders Markdown without its markup', async () => {
+  test('renders Markdown without its markup', async () => {
     await renderArticle({ body: '## Steps\n\n3. A **firm** "no"\n   & more\n\n> Don\'t wait' });
 
     expect(screen.getByRole('heading', { name: 'Steps' })).toBeOnTheScreen();
@@ -100,29 +100,29 @@ describe('ArticleScreen', () => {
     expect(screen.getByText("Don't wait")).toBeOnTheScreen();
   });
 
-  it('labels each table cell with its column', async () => {
+  test('labels each table cell with its column', async () => {
     await renderArticle({ body: '| Method |\n|---|\n| LASIK |\n| PRK |' });
 
     expect(screen.getAllByText('Method')).toHaveLength(2);
   });
 
-  it('opens a web link', async () => {
+  test('opens a web link', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await renderArticle({ body: '[Source](https://health.example/guide)' });
 
-    fireEvent.press(screen.getByRole('link', { name: 'Source' }));
+    await pressControl('link', 'Source');
 
     expect(openUrl).toHaveBeenCalledWith('https://health.example/guide');
   });
 
-  it('shows a link with another scheme as plain text', async () => {
+  test('shows a link with another scheme as plain text', async () => {
     await renderArticle({ body: '[Source](file:///guide)' });
 
     expect(screen.getByText('Source')).toBeOnTheScreen();
     expect(screen.queryByRole('link')).toBeNull();
   });
 
-  it('mounts the player again when a failed video is retried', async () => {
+  test('mounts the player again when a failed video is retried', async () => {
     function FailingPlayer({ onError }: VideoPlayerProps) {
       return <Pressable aria-label="Player" onPress={onError} />;
     }
@@ -139,7 +139,7 @@ describe('ArticleScreen', () => {
 });
 
 describe('LatestArticles', () => {
-  it('prefetches its articles for offline reading', async () => {
+  test('prefetches its articles for offline reading', async () => {
     const requests = stubApi({ 'GET /articles': pageOf([createArticle()]) });
     renderWithProviders(<LatestArticles />);
 
@@ -148,7 +148,7 @@ describe('LatestArticles', () => {
     expect(requests.map(({ route }) => route)).toContain('GET /articles/implants');
   });
 
-  it('is absent when nothing is published', async () => {
+  test('is absent when nothing is published', async () => {
     stubApi({ 'GET /articles': pageOf([]) });
     renderWithProviders(<LatestArticles />);
 

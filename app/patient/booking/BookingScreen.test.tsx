@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { errorResponse, stubApi, type StubRequest } from '@/tests/api';
+import { errorResponse, getSentBodies, stubApi } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import type { BookingOptions, SlotCalendar } from '@/types/generated';
 
@@ -39,20 +40,13 @@ const slots: SlotCalendar = {
   ],
 };
 
-let requests: StubRequest[];
-
-const getSentBodies = () =>
-  requests.filter(({ route }) => route === 'POST /appointments').map(({ body }) => body);
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
 async function chooseTime(time: string) {
-  fireEvent.press(await screen.findByRole('radio', { name: time }));
+  await pressControl('radio', time);
   await pressButton('Continue');
 }
 
 beforeEach(() => {
-  requests = stubApi({
+  stubApi({
     'GET /centres/centre-1/booking-options': options,
     'GET /services/service-1/slots': slots,
     'POST /appointments': createAppointment({ status: 'requested' }),
@@ -62,14 +56,14 @@ beforeEach(() => {
 test('sends the chosen service, slot and note', async () => {
   renderScreen(BookingScreen, { centreId: 'centre-1' });
 
-  fireEvent.press(await screen.findByRole('radio', { name: /Zirconia crown/ }));
+  await pressControl('radio', /Zirconia crown/);
   await pressButton('Continue');
   await chooseTime('14:00');
-  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), ' I am nervous ');
+  await fillField(NOTE_LABEL, ' I am nervous ');
   await pressButton('Send request');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
-  expect(getSentBodies()).toMatchObject([
+  expect(getSentBodies('POST /appointments')).toMatchObject([
     { serviceId: 'service-1', startsAt: '2027-01-16T11:00:00Z', note: 'I am nervous' },
   ]);
 });
@@ -78,7 +72,7 @@ test('a slot taken meanwhile returns to the time step and keeps the note', async
   stubApi({ 'POST /appointments': errorResponse(409, 'slot_taken') });
   renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
   await chooseTime('10:00');
-  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'I am nervous');
+  await fillField(NOTE_LABEL, 'I am nervous');
 
   await pressButton('Send request');
 
@@ -98,14 +92,14 @@ test('a retry repeats the client id', async () => {
   await pressButton('Send request');
 
   await screen.findByText('Request sent');
-  const [firstBody, secondBody] = getSentBodies();
+  const [firstBody, secondBody] = getSentBodies('POST /appointments');
   expect(secondBody).toEqual(firstBody);
 });
 
 test('a note over 500 characters is refused beside the field', async () => {
   renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
   await chooseTime('10:00');
-  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'a'.repeat(501));
+  await fillField(NOTE_LABEL, 'a'.repeat(501));
 
   await pressButton('Send request');
 
@@ -114,9 +108,9 @@ test('a note over 500 characters is refused beside the field', async () => {
 
 test('picking another day clears the chosen time', async () => {
   renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
-  fireEvent.press(await screen.findByRole('radio', { name: '10:00' }));
+  await pressControl('radio', '10:00');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Sunday 17 January, Closed' }));
+  await pressControl('radio', 'Sunday 17 January, Closed');
 
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });

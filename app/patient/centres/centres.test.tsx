@@ -1,14 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { errorResponse, pageOf, stubApi } from '@/tests/api';
-import {
-  centreAreas,
-  createCentre,
-  createCentreCard,
-  createCentreService,
-  createReview,
-} from '@/tests/centres';
+import { errorResponse, getSentBodies, pageOf, stubApi } from '@/tests/api';
+import { dentalArea, eyeArea } from '@/tests/areas';
+import { createCentre, createCentreCard, createCentreService, createReview } from '@/tests/centres';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { createStaff } from '@/tests/users';
 
@@ -19,13 +15,9 @@ import { CentreSearchScreen } from './CentreSearchScreen';
 
 const params = { centreId: 'centre-1' };
 
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 beforeEach(() =>
   stubApi({
-    'GET /areas': pageOf(centreAreas),
+    'GET /areas': pageOf([dentalArea, eyeArea]),
     'POST /centres/search': pageOf([createCentreCard()]),
     'GET /centres/centre-1': createCentre(),
     'GET /centres/centre-1/reviews': pageOf([createReview()]),
@@ -33,8 +25,7 @@ beforeEach(() =>
 );
 
 describe('search', () => {
-  const getLastSearch = () =>
-    stubApi({}).findLast(({ route }) => route === 'POST /centres/search')?.body;
+  const getLastSearch = () => getSentBodies('POST /centres/search').at(-1);
 
   test('a card shows the starting price and the next free slot', async () => {
     renderScreen(CentreSearchScreen, undefined);
@@ -63,8 +54,8 @@ describe('search', () => {
 
   test('a chosen rating filters the search', async () => {
     renderScreen(CentreSearchScreen, { areaId: 'dental' });
-    await pressControl('button', 'Rating');
-    await pressControl('button', '4.5 and up');
+    await pressButton('Rating');
+    await pressButton('4.5 and up');
     await waitFor(() =>
       expect(getLastSearch()).toMatchObject({ areaId: 'dental', minRating: 4.5 }),
     );
@@ -105,7 +96,7 @@ describe('profile', () => {
     [/Zirconia crown/, 'Booking', { ...params, serviceId: 'service-1' }],
   ])('%s opens %s', async (label, name, expected) => {
     const { onNavigate } = renderScreen(CentreProfileScreen, params);
-    await pressControl('button', label);
+    await pressButton(label);
     expect(onNavigate.mock.lastCall?.[0].payload).toEqual({ name, params: expected });
   });
 
@@ -126,7 +117,7 @@ describe('profile', () => {
   test('directions work in a build without a maps key', async () => {
     const deviceServices = { ...createFakeDeviceServices(), MapPreview: null };
     renderScreen(CentreProfileScreen, params, { deviceServices });
-    await pressControl('button', 'Directions');
+    await pressButton('Directions');
     expect(deviceServices.controls.getState().openedLinks).toEqual(['geo:40.9782,29.0431']);
   });
 });
@@ -143,9 +134,9 @@ describe('reviews', () => {
       'POST /me/centre/reviews/review-1/reply': errorResponse(503, 'service_unavailable'),
     });
     renderScreen(CentreReviewsScreen, params, { user: createStaff() });
-    await pressControl('button', 'Reply');
-    fireEvent.changeText(screen.getByLabelText('Your reply'), 'Thank you');
-    await pressControl('button', 'Publish reply');
+    await pressButton('Reply');
+    await fillField('Your reply', 'Thank you');
+    await pressButton('Publish reply');
     expect(await screen.findByText(/unavailable for a moment/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Thank you')).toBeOnTheScreen();
   });

@@ -2,16 +2,18 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
-import { createMedication, createWaterLog, setUpTimeZones, stubHealthApi } from '@/tests/health';
-import { createOptions, flushEffects, pressControl, type Setup } from '@/tests/healthScreens';
+import { createMedication, createWaterLog, stubHealthApi } from '@/tests/health';
+import { createHealthOptions, type HealthSetup } from '@/tests/healthScreens';
+import { fillField, flushEffects, pressButton, pressControl } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
+import { setUpTimeZones } from '@/tests/timeZones';
 
 import { HealthScreen } from './HealthScreen';
 
 const setTimeZone = setUpTimeZones();
 
-async function renderHealth(setup?: Setup) {
-  const result = renderWithProviders(<HealthScreen />, await createOptions(setup));
+async function renderHealth(setup?: HealthSetup) {
+  const result = renderWithProviders(<HealthScreen />, await createHealthOptions(setup));
   await screen.findByText('Water today');
   await flushEffects();
   return { ...result, getReminders: () => result.deviceServices.controls.getState().reminders };
@@ -24,29 +26,27 @@ async function returnToForeground() {
 }
 
 beforeEach(() => {
-  setTimeZone('Europe/Istanbul');
-  jest.useFakeTimers({ now: new Date('2027-02-01T10:00:00') });
+  jest.setSystemTime(new Date('2027-02-01T10:00:00'));
 });
-afterEach(() => jest.useRealTimers());
 
 describe('water', () => {
   test('the total starts again at local midnight while the app is open', async () => {
     jest.setSystemTime(new Date('2027-02-01T23:50:00'));
     await renderHealth();
-    await pressControl('Add 500 ml');
+    await pressButton('Add 500 ml');
     jest.setSystemTime(new Date('2027-02-02T00:29:00'));
     await flushEffects(60_000);
-    await pressControl('Add 200 ml');
+    await pressButton('Add 200 ml');
     expect(screen.getByLabelText('Today: 200 ml')).toBeOnTheScreen();
     expect(screen.getByLabelText('Yesterday: 500 ml')).toBeOnTheScreen();
   });
 
   test('a long press removes an entry, and Undo restores it', async () => {
     await renderHealth({ records: [createWaterLog()] });
-    await pressControl('1 entry');
+    await pressButton('1 entry');
     fireEvent(screen.getByText('500 ml'), 'longPress');
     expect(await screen.findByText('0%')).toBeOnTheScreen();
-    await pressControl('Undo');
+    await pressButton('Undo');
     expect(screen.getByText('25%')).toBeOnTheScreen();
   });
 
@@ -56,9 +56,9 @@ describe('water', () => {
     ['0,5', 'Enter a whole number from 1 to 2,000 ml.'],
   ])('the custom amount %s shows "%s"', async (text, expected) => {
     await renderHealth();
-    await pressControl('Other amount');
-    fireEvent.changeText(screen.getByLabelText('Amount'), text);
-    await pressControl('Add');
+    await pressButton('Other amount');
+    await fillField('Amount', text);
+    await pressButton('Add');
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 });
@@ -94,7 +94,7 @@ describe('reminders', () => {
       records: [createMedication()],
       permission: 'denied',
     });
-    await pressControl('Open settings');
+    await pressButton('Open settings');
     expect(deviceServices.controls.getState().openedLinks).toEqual(['app-settings:']);
   });
 
@@ -156,8 +156,8 @@ describe('reminders', () => {
 describe('doses', () => {
   test('a dose is marked from the card', async () => {
     await renderHealth({ records: [createMedication()] });
-    await pressControl('Amoxicillin, Today 08:00: Not marked');
-    await pressControl('Skipped', 'radio');
+    await pressButton('Amoxicillin, Today 08:00: Not marked');
+    await pressControl('radio', 'Skipped');
     expect(screen.getByLabelText('Amoxicillin, Today 08:00: Skipped')).toBeOnTheScreen();
   });
 
@@ -179,7 +179,7 @@ describe('sync', () => {
   test('sends nothing without consent', async () => {
     const requests = stubApi({});
     await renderHealth({ profile: { consentAt: null } });
-    await pressControl('Add 200 ml');
+    await pressButton('Add 200 ml');
     expect(requests.filter(({ route }) => route.includes('health-records'))).toEqual([]);
     expect(screen.getByText('10%')).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('sync', () => {
   test('shows a record that the server rejected', async () => {
     stubHealthApi(() => false);
     await renderHealth({ records: [createWaterLog()] });
-    await pressControl('Review');
+    await pressButton('Review');
     expect(screen.getByText('Water, 500 ml')).toBeOnTheScreen();
   });
 

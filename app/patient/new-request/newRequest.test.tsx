@@ -1,13 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { useConsentSheet } from '@/context/consentSheetStore';
-import { errorResponse, pageOf, type StubRequest, stubApi } from '@/tests/api';
-import { pressButton } from '@/tests/buttons';
+import { errorResponse, getSentBodies, pageOf, stubApi } from '@/tests/api';
+import { dentalArea } from '@/tests/areas';
 import { createCentreCard } from '@/tests/centres';
 import { createFakeDeviceServices, type FakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
-import { COMPLAINT, createRequestDetail, dentalArea } from '@/tests/requests';
+import { COMPLAINT, createRequestDetail } from '@/tests/requests';
 import type { RequestCreation } from '@/types/generated';
 import { client } from '@/types/generated/client.gen';
 import type { RootRoutes } from '@/types/navigation';
@@ -15,7 +16,6 @@ import type { RootRoutes } from '@/types/navigation';
 import { NewRequestScreen } from './NewRequestScreen';
 
 let deviceServices: FakeDeviceServices;
-let requests: StubRequest[];
 
 function renderWizard(params?: RootRoutes['NewRequest']) {
   return renderScreen(NewRequestScreen, params, { deviceServices });
@@ -23,7 +23,7 @@ function renderWizard(params?: RootRoutes['NewRequest']) {
 
 async function enterComplaint(complaint = COMPLAINT) {
   const result = renderWizard();
-  fireEvent.changeText(await screen.findByLabelText('Your complaint'), complaint);
+  await fillField('Your complaint', complaint);
   return result;
 }
 
@@ -39,7 +39,7 @@ async function sendWithPhoto() {
   await attachPhoto();
   await screen.findByText(/^Attached/);
   await pressButton('Continue');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Boğaz Dental/ }));
+  await pressControl('checkbox', /Boğaz Dental/);
   await pressButton('Continue');
   await pressButton('Send to 1 centre');
 }
@@ -49,13 +49,12 @@ function stubCreations(...responses: unknown[]) {
 }
 
 function getCreations(): RequestCreation[] {
-  const creations = requests.filter(({ route }) => route === 'POST /requests');
-  return creations.map(({ body }) => body as RequestCreation);
+  return getSentBodies('POST /requests') as RequestCreation[];
 }
 
 beforeEach(() => {
   deviceServices = createFakeDeviceServices();
-  requests = stubApi({
+  stubApi({
     'GET /areas': pageOf([dentalArea]),
     'POST /match': [{ areaId: 'dental', reason: 'You mention “tooth”' }],
     'POST /centres/search': pageOf([createCentreCard({ id: 'centre-1', name: 'Boğaz Dental' })]),

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { HomeScreen } from '@/app/patient/home/HomeScreen';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
-import { pressButton } from '@/tests/buttons';
+import { dentalArea } from '@/tests/areas';
 import { createCentreCard } from '@/tests/centres';
+import { pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
-import { createOffer, createRequestDetail, createTargetCentre, dentalArea } from '@/tests/requests';
+import { createOffer, createRequestDetail, createTargetCentre } from '@/tests/requests';
 import type { RequestDetail } from '@/types/generated';
 
 import { AddCentresScreen } from './AddCentresScreen';
@@ -53,7 +54,7 @@ test('the comparison marks what each offer includes', async () => {
     centres: [createTargetCentre(), createTargetCentre({ id: 'centre-2', name: 'Ada Klinik' })],
     offers: [createOffer(), createOffer({ id: 'offer-2', centreId: 'centre-2', inclusionIds: [] })],
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Compare' }));
+  await pressControl('tab', 'Compare');
   expect(await screen.findByLabelText('Boğaz Dental, X-ray: included')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ada Klinik, X-ray: not included')).toBeOnTheScreen();
 });
@@ -101,7 +102,7 @@ describe('adding centres', () => {
 
   test('sends the request to the new centres only', async () => {
     const requests = renderPicker(createRequestDetail());
-    fireEvent.press(await screen.findByRole('checkbox', { name: /Ada Klinik/ }));
+    await pressControl('checkbox', /Ada Klinik/);
     await pressButton('Send to 1 centre');
     await waitFor(() =>
       expect(requests.map(({ body }) => body)).toContainEqual({ centreIds: ['new-centre'] }),
@@ -113,7 +114,7 @@ describe('adding centres', () => {
       createTargetCentre({ id: `${index}` }),
     );
     renderPicker(createRequestDetail({ centres }));
-    fireEvent.press(await screen.findByRole('checkbox', { name: /Ada Klinik/ }));
+    await pressControl('checkbox', /Ada Klinik/);
     expect(await screen.findByText('A request can go to 10 centres at most.')).toBeOnTheScreen();
   });
 });

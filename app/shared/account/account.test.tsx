@@ -5,6 +5,7 @@ import { ConsentSheet } from '@/components/consent/ConsentSheet';
 import { useSessionStore } from '@/context/sessionStore';
 import { useReportUnsyncedRecords } from '@/hooks/useUnsyncedRecords';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
+import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { createPatient, createStaff } from '@/tests/users';
 
@@ -13,13 +14,9 @@ import { AccountScreen } from './AccountScreen';
 import { ConsentScreen } from './ConsentScreen';
 import { PersonalDetailsScreen } from './PersonalDetailsScreen';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function saveWaterGoal(text: string) {
   await pressButton(/Daily water goal/);
-  fireEvent.changeText(await screen.findByLabelText('Millilitres a day'), text);
+  await fillField('Millilitres a day', text);
   await pressButton('Save');
 }
 
@@ -47,7 +44,7 @@ test('a switch moves back when its save fails', async () => {
   stubApi({ 'PATCH /me': errorResponse(500, 'internal_error') });
   renderScreen(AccountScreen, undefined);
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Medication reminders' }));
+  await pressControl('switch', 'Medication reminders');
 
   await screen.findByText(/Something went wrong/);
   expect(
@@ -78,7 +75,7 @@ test('a failed deletion keeps the session', async () => {
 test('saved details close the screen without a discard question', async () => {
   stubApi({ 'PATCH /me': createPatient({ displayName: 'Elif' }) });
   const { onNavigate } = renderScreen(PersonalDetailsScreen, undefined);
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Elif');
+  await fillField('Your name', 'Elif');
 
   await pressButton('Save');
 
@@ -113,7 +110,7 @@ test('ending a centre’s access names its request and centre to the server', as
     'GET /me/access-grants': pageOf([{ ...grant, accessEndsAt: '2027-03-01T00:00:00Z' }]),
   });
   renderWithProviders(<AccessLogScreen />);
-  fireEvent.press(screen.getByRole('tab', { name: 'Who has access' }));
+  await pressControl('tab', 'Who has access');
   await pressButton('End access for Ada Klinik');
 
   await pressButton('End access');

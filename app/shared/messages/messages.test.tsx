@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useConsentSheet } from '@/context/consentSheetStore';
 import { OutboxProvider } from '@/context/OutboxProvider';
 import { errorResponse, pageOf, stubApi, type StubRequest } from '@/tests/api';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { fillField, flushEffects, pressButton, pressControl } from '@/tests/interactions';
 import { createThread, createThreadMessage } from '@/tests/messages';
 import { renderScreen, renderWithProviders } from '@/tests/render';
 import { createPatient } from '@/tests/users';
@@ -22,10 +23,6 @@ const voice: AttachmentSummary = {
   sizeBytes: 1000,
   durationSec: 30,
 };
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const typeMessage = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
 async function renderThread(options: Parameters<typeof renderScreen>[2] = {}) {
   const controls = renderScreen<'Thread'>(
@@ -71,7 +68,7 @@ test('opening a thread marks it read up to the newest incoming message', async (
 test('a sent message shows before the server has answered', async () => {
   await renderThread();
 
-  typeMessage('See you on Thursday');
+  await fillField('Message', 'See you on Thursday');
   await pressButton('Send');
 
   expect(screen.getByText('See you on Thursday')).toBeOnTheScreen();
@@ -80,7 +77,7 @@ test('a sent message shows before the server has answered', async () => {
 
 test('a message that the server refuses gets the reason and a retry button', async () => {
   const { sentFrames, emitEvent } = await renderThread();
-  typeMessage('Hello');
+  await fillField('Message', 'Hello');
   await pressButton('Send');
   await waitFor(() => expect(sentFrames).toHaveLength(1));
   const { clientId } = sentFrames[0] as { clientId: string };
@@ -94,7 +91,7 @@ test('a message that the server refuses gets the reason and a retry button', asy
 test('a message over the limit is kept and cannot be sent', async () => {
   await renderThread();
 
-  typeMessage('🦷'.repeat(4002));
+  await fillField('Message', '🦷'.repeat(4002));
 
   expect(await screen.findByText('Your message is 2 characters too long.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -103,7 +100,7 @@ test('a message over the limit is kept and cannot be sent', async () => {
 test('without consent, sending offers the consent sheet and keeps the text', async () => {
   await renderThread({ user: createPatient({ consentAt: null }) });
 
-  typeMessage('Hello');
+  await fillField('Message', 'Hello');
   await pressButton('Send');
 
   expect(useConsentSheet.getState().isOpen).toBe(true);
@@ -112,8 +109,8 @@ test('without consent, sending offers the consent sheet and keeps the text', asy
 
 test('a draft is restored when the thread is opened again', async () => {
   const { deviceServices, unmount } = await renderThread();
-  typeMessage('Half a thought');
-  await act(async () => undefined);
+  await fillField('Message', 'Half a thought');
+  await flushEffects();
   unmount();
 
   await renderThread({ deviceServices });
@@ -124,7 +121,7 @@ test('a draft is restored when the thread is opened again', async () => {
 test('the emergency banner stays after the message is sent', async () => {
   await renderThread();
 
-  typeMessage('I have chest pain');
+  await fillField('Message', 'I have chest pain');
   await pressButton('Send');
 
   expect(await screen.findByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
@@ -207,7 +204,7 @@ test('a message is reported with the chosen reason', async () => {
   for (const name of ['Conversation options', 'Report a message', 'Report this message']) {
     await pressButton(name);
   }
-  await userEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+  await pressControl('radio', 'Spam or advertising');
   await pressButton('Send report');
 
   await screen.findByText('Thank you for your report');

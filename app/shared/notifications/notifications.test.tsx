@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
+import { pressButton } from '@/tests/interactions';
 import { renderWithProviders } from '@/tests/render';
 import { createPatient, createStaff } from '@/tests/users';
 import type { NotificationKind } from '@/types/generated';
@@ -61,7 +62,7 @@ test('opening a notification marks its subject as read', async () => {
   const requests = stubApi({ 'GET /notifications': pageOf([notification]) });
   renderWithProviders(<NotificationsScreen />);
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Unread, New offer/ }));
+  await pressButton(/^Unread, New offer/);
 
   await waitFor(() =>
     expect(requests.at(-1)).toMatchObject({
