@@ -1,5 +1,6 @@
 import { createPatient } from './support/accounts';
 import { openApp } from './support/app';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 
 test('an article on Home opens offline without an earlier visit', async ({ page, context }) => {
@@ -15,7 +16,7 @@ test('an article on Home opens offline without an earlier visit', async ({ page,
   await prefetch;
   await context.setOffline(true);
 
-  await page.getByRole('button', { name: /What to ask before an implant/ }).click();
+  await pressButton(page, /What to ask before an implant/);
 
   await expect(page.getByRole('heading', { name: 'About the price' })).toBeVisible();
 });
@@ -24,7 +25,7 @@ test('a video found through its area filter plays', async ({ page }) => {
   await openApp(page, await createPatient());
   await page.getByRole('button', { name: 'See all articles and videos' }).click();
   await page.getByRole('radio', { name: 'Mental health' }).click();
-  await page.getByRole('button', { name: /One minute of slow breathing/ }).click();
+  await pressButton(page, /One minute of slow breathing/);
   const video = page.getByLabel('One minute of slow breathing', { exact: true });
 
   await video.evaluate((element: HTMLVideoElement) => element.play());

@@ -14,6 +14,7 @@ import { formatWeekdayDate } from '@/utils/dates';
 import { createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
 import { bookConfirmedVisit, bookFirstSlot, createEndedVisit } from './support/appointments';
+import { pressButton } from './support/buttons';
 import { getDeviceState, setDeviceState } from './support/device';
 import { expect, test } from './support/test';
 
@@ -21,8 +22,6 @@ const HALF_HOUR_MS = 30 * 60_000;
 const ISTANBUL_OFFSET_MS = 3 * 60 * 60_000;
 const TIME_PATTERN = /^\d\d:\d\d$/;
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getCalendarEvents = async (page: Page) => (await getDeviceState(page)).calendarEvents;
 
 /** The first half-hour mark in Istanbul that is at least an hour ahead. */

@@ -4,8 +4,9 @@ import { getCentre, updateCentreHours } from '@/types/generated';
 
 import { createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
-import { createPhoto } from './support/centres';
+import { getButton, pressButton } from './support/buttons';
 import { chooseFiles, pickDateOrTime } from './support/device';
+import { createGradientPhoto } from './support/photos';
 import { expect, test } from './support/test';
 
 test('a patient finds centres without Turkish letters, compares them and starts a booking', async ({
@@ -25,8 +26,8 @@ test('a patient finds centres without Turkish letters, compares them and starts 
   for (const name of names) await page.getByRole('checkbox', { name: `Compare ${name}` }).click();
   await page.getByRole('button', { name: 'Compare 2 centres' }).click();
   await expect(page.getByLabel(`${names[1]}: ₺9,000 – 13,000`)).toBeVisible();
-  await page.getByRole('button', { name: names[1], exact: true }).click();
-  await page.getByRole('button', { name: 'Book', exact: true }).click();
+  await pressButton(page, names[1]);
+  await pressButton(page, 'Book');
 
   await expect(page.getByRole('heading', { name: 'Book appointment' })).toBeVisible();
 });
@@ -59,17 +60,17 @@ test('a patient sees the service and the photo that staff add', async ({
   await page.getByLabel('Name').fill('Şeffaf plak');
   await page.getByLabel('Lowest price').fill('45.000');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: /Şeffaf plak/ })).toBeVisible();
+  await expect(getButton(page, /Şeffaf plak/)).toBeVisible();
   await navigateTo(page, 'CentrePhotos');
   await page.getByRole('button', { name: 'Add photos' }).click();
   await chooseFiles(page.getByRole('dialog').getByRole('button').last(), [
-    await createPhoto(page, 200),
+    await createGradientPhoto(page, 200),
   ]);
   await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 
   const patientPage = await openSecondPhone(patient);
   await navigateTo(patientPage, 'CentreProfile', { centreId: staff.centreId });
-  await expect(patientPage.getByRole('button', { name: /Şeffaf plak.*₺45,000/ })).toBeVisible();
+  await expect(getButton(patientPage, /Şeffaf plak.*₺45,000/)).toBeVisible();
   await expect(patientPage.getByRole('img', { name: 'Photo 1 of 1' })).toHaveJSProperty(
     'naturalWidth',
     800,

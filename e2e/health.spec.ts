@@ -4,12 +4,10 @@ import { listHealthChanges } from '@/types/generated';
 
 import { type Account, createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
+import { getButton, pressButton } from './support/buttons';
 import { getDeviceState, pickDateOrTime, respondToNotification } from './support/device';
 import { DENTAL_COMPLAINT, sendCentreOffer, sendDentalRequest } from './support/requests';
 import { expect, test } from './support/test';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function getReminderTimes(page: Page) {
   return (await getDeviceState(page)).reminders.map(({ data }) => data.time).sort();
@@ -24,10 +22,10 @@ async function openHealth(page: Page, patient?: Account) {
 }
 
 async function addMedication(page: Page, name: string) {
-  await getButton(page, 'Add a medication').click();
+  await pressButton(page, 'Add a medication');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await getButton(page, 'Add a time').click();
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Add a time');
+  await pressButton(page, 'Save');
   await expect.poll(() => getReminderTimes(page)).toEqual(['08:00', '20:00']);
 }
 
@@ -71,16 +69,16 @@ test('two phones that were edited offline converge', async ({ page, openSecondPh
   await expect.poll(countSyncedRecords).toBe(1);
   const secondPage = await openSecondPhone(patient);
   await openHealth(secondPage);
-  await getButton(secondPage, 'Turn on').click();
+  await pressButton(secondPage, 'Turn on');
   const phones = [page, secondPage];
 
   for (const phone of phones) await phone.context().setOffline(true);
-  await getButton(page, 'Add 200 ml').click();
-  await getButton(secondPage, 'Add 500 ml').click();
-  await getButton(page, /^Amoxicillin every day/).click();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Add 200 ml');
+  await pressButton(secondPage, 'Add 500 ml');
+  await pressButton(page, /^Amoxicillin every day/);
+  await pressButton(page, 'Edit');
   await pickDateOrTime(getButton(page, 'Time 2: 20:00'), '21:30');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await page.context().setOffline(false);
   await expect.poll(countSyncedRecords).toBe(2);
   await secondPage.context().setOffline(false);
@@ -111,7 +109,7 @@ test("the next patient on a phone gets none of the previous patient's data", asy
   await expect(page.getByText(DENTAL_COMPLAINT)).toBeVisible();
 
   await navigateTo(page, 'Account');
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Sign out/ })

@@ -4,7 +4,8 @@ import { createPatient, createStaff } from './support/accounts';
 import { openApp } from './support/app';
 import { pressButton } from './support/buttons';
 import { chooseFiles } from './support/device';
-import { createPhoto, DENTAL_COMPLAINT, waitForMatcher } from './support/requests';
+import { createPhoto } from './support/photos';
+import { DENTAL_COMPLAINT, waitForMatcher } from './support/requests';
 import { expect, test } from './support/test';
 
 async function sendRequest(page: Page, centreNames: string[]): Promise<void> {

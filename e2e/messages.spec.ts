@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { navigateTo, openApp } from './support/app';
+import { getButton, pressButton } from './support/buttons';
 import { reconnect, restartOffline } from './support/offline';
 import { chooseFiles, setDeviceState } from './support/device';
 import {
@@ -12,12 +13,11 @@ import {
 } from './support/messages';
 import { expect, test } from './support/test';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getMark = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 
 async function sendText(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 }
 
 test('acceptance 8: a voice message sent offline is pending, and sends on reconnect', async ({
@@ -29,9 +29,9 @@ test('acceptance 8: a voice message sent offline is pending, and sends on reconn
   await setDeviceState(page, { recordingDurationSec: 30 });
   await page.context().setOffline(true);
 
-  await getButton(page, 'Record a voice message').click();
+  await pressButton(page, 'Record a voice message');
   await page.getByRole('timer', { name: 'Recording, 0:30' }).waitFor();
-  await getButton(page, 'Send voice message').click();
+  await pressButton(page, 'Send voice message');
   await expect(page.getByText('Waiting to send')).toBeVisible();
   expect(await fetchMessages(staff, threadId)).toEqual([]);
 
@@ -53,7 +53,7 @@ test('a patient and a centre chat live, with badges and read receipts', async ({
   await sendText(page, 'Can I come on Thursday?');
   await expect(getMark(page, 'Sent')).toBeVisible();
   await staffPage.getByRole('tab', { name: 'Messages, 1 new' }).click();
-  await staffPage.getByRole('button', { name: /^Elif Yılmaz, 1 unread message/ }).click();
+  await pressButton(staffPage, /^Elif Yılmaz, 1 unread message/);
   await expect(getMark(page, 'Read')).toBeVisible();
 
   await sendText(staffPage, 'Yes, at 10:30.');
@@ -83,12 +83,12 @@ test('a photo reaches the centre, and opens full screen', async ({ page, openSec
   await openThreadScreen(page, patient, threadId);
   const photo = { name: 'diş.png', mimeType: 'image/png', buffer: await page.screenshot() };
 
-  await getButton(page, 'Attach a file').click();
+  await pressButton(page, 'Attach a file');
   await chooseFiles(getButton(page, 'Choose photos'), [photo]);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   const staffPage = await openSecondPhone(staff);
   await navigateTo(staffPage, 'Thread', { threadId });
-  await getButton(staffPage, 'Open diş.jpg').click();
+  await pressButton(staffPage, 'Open diş.jpg');
 
   await expect(staffPage.getByRole('dialog').getByAltText('diş.jpg')).toHaveJSProperty(
     'naturalWidth',
@@ -101,9 +101,9 @@ test('text named as a PDF is refused with a toast', async ({ page }) => {
   await openThreadScreen(page, patient, threadId);
   const file = { name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('notes') };
 
-  await getButton(page, 'Attach a file').click();
+  await pressButton(page, 'Attach a file');
   await chooseFiles(getButton(page, 'Choose a PDF'), [file]);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByText('That file can’t be sent. Choose a photo or a PDF.')).toBeVisible();
   await expect(page.getByText('notes.pdf')).toBeHidden();
@@ -116,13 +116,13 @@ test('after a cold start offline, a thread opens from the cache and catches up l
   await postMessage(staff, threadId, 'Before the tunnel');
   await openApp(page, patient);
   await page.getByRole('tab', { name: /^Messages/ }).click();
-  await page.getByRole('button', { name: /Before the tunnel/ }).click();
+  await pressButton(page, /Before the tunnel/);
   await page.getByText(/^Derya Aksoy · /).waitFor();
   await restartOffline(page);
   await postMessage(staff, threadId, 'In the tunnel');
 
   await page.getByRole('tab', { name: /^Messages/ }).click();
-  await page.getByRole('button', { name: /Before the tunnel/ }).click();
+  await pressButton(page, /Before the tunnel/);
   await expect(page.getByText('messages send when you reconnect')).toBeVisible();
   await expect(page.getByText(/^Derya Aksoy · /)).toHaveCount(1);
 

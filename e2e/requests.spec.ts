@@ -4,10 +4,10 @@ import { getInboxRequest, getRequest, listAreas } from '@/types/generated';
 
 import { createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
-import { getButton } from './support/buttons';
+import { getButton, pressButton } from './support/buttons';
 import { chooseFiles } from './support/device';
+import { createPhoto } from './support/photos';
 import {
-  createPhoto,
   DENTAL_COMPLAINT,
   sendCentreOffer,
   sendDentalRequest,
@@ -21,8 +21,8 @@ async function enterComplaint(page: Page, complaint: string): Promise<void> {
 
 async function openFilesStep(page: Page): Promise<void> {
   await enterComplaint(page, DENTAL_COMPLAINT);
-  await getButton(page, 'Match').click();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Match');
+  await pressButton(page, 'Continue');
 }
 
 test.beforeAll(async () => waitForMatcher(await createPatient()));
@@ -34,7 +34,7 @@ test('acceptance 1: a new patient sees the empty Requests list, and starts a req
 
   await page.getByRole('tab', { name: 'Requests' }).click();
   await expect(page.getByText('No requests yet')).toBeVisible();
-  await getButton(page, 'Start a request').click();
+  await pressButton(page, 'Start a request');
 
   await expect(page.getByRole('heading', { name: 'New request' })).toBeVisible();
 });
@@ -43,10 +43,10 @@ test('acceptance 2: a dental complaint gets listed areas and the disclaimer', as
   const patient = await createPatient();
   const { data: areas } = await listAreas({ client: patient.client, query: { limit: 100 } });
   await openApp(page, patient);
-  await getButton(page, 'Describe your complaint').click();
+  await pressButton(page, 'Describe your complaint');
 
   await enterComplaint(page, DENTAL_COMPLAINT);
-  await getButton(page, 'Match').click();
+  await pressButton(page, 'Match');
 
   await expect(page.getByText('This is not a diagnosis; consult a physician.')).toBeVisible();
   const suggestions = page.getByRole('radiogroup', { name: 'Suggested areas' }).getByRole('radio');
@@ -107,10 +107,10 @@ test('acceptance 5: accepting an offer expires the other, and opens Booking', as
   const getOffer = (name: string) => page.getByRole('group', { name: `Offer from ${name}` });
 
   await getOffer(chosen.centreName).getByRole('button', { name: 'Accept' }).click();
-  await getButton(page, 'Accept and book').click();
+  await pressButton(page, 'Accept and book');
 
   await expect(page.getByRole('heading', { name: 'Book appointment' })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getOffer(other.centreName)).toContainText('Expired');
   const { data } = await getRequest({ client: patient.client, path: { request_id: requestId } });
   expect(data.status).toBe('accepted');
@@ -146,27 +146,27 @@ test('a draft and its file survive a restart, and "Request again" copies them', 
   await openFilesStep(page);
   await chooseFiles(getButton(page, 'Choose photos'), [createPhoto('molar.png')]);
   await expect(page.getByText(/^Attached/)).toBeVisible();
-  await getButton(page, 'Continue').click();
+  await pressButton(page, 'Continue');
   await expect(page.getByText('1 of 10 selected')).toBeVisible();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Close');
   await page.getByRole('button', { name: 'Keep as a draft' }).click();
 
   await page.reload();
-  await getButton(page, 'Finish your request').click();
-  await getButton(page, 'Send to 1 centre').click();
-  await getButton(page, 'View request').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Cancel request').click();
-  await getButton(page, 'Cancel request').click();
-  await getButton(page, 'Request again').click();
-  await getButton(page, 'Match').click();
+  await pressButton(page, 'Finish your request');
+  await pressButton(page, 'Send to 1 centre');
+  await pressButton(page, 'View request');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Cancel request');
+  await pressButton(page, 'Cancel request');
+  await pressButton(page, 'Request again');
+  await pressButton(page, 'Match');
   for (const heading of ['Which area', 'Add photos', 'Who should']) {
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
-    await getButton(page, 'Continue').click();
+    await pressButton(page, 'Continue');
   }
-  await getButton(page, 'Send to 1 centre').click();
-  await getButton(page, 'View request').click();
+  await pressButton(page, 'Send to 1 centre');
+  await pressButton(page, 'View request');
 
   await expect(page.getByText('Waiting for offers').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('img', { name: /^molar\./ })).toHaveJSProperty('naturalWidth', 1);

@@ -12,7 +12,7 @@ export interface CentreOffer extends OfferDetail {
 export interface RankedOffer extends CentreOffer {
   isLowest: boolean;
   isTopRated: boolean;
-  /** The price range as fractions of its group's range. Null when it has no rival there. */
+  /** The price range as fractions of its group's range. Null when the group has one offer or price. */
   span: { start: number; end: number } | null;
 }
 
@@ -42,8 +42,8 @@ export function joinCentres(
   });
 }
 
-/** The offer that sorts strictly before every other. A single offer or a tie has no winner. */
-function findWinner(offers: CentreOffer[], compare: Comparator): CentreOffer | undefined {
+/** The offer that sorts strictly before every other. Undefined for a single offer or a tie. */
+function findBestOffer(offers: CentreOffer[], compare: Comparator): CentreOffer | undefined {
   const [first, second] = [...offers].sort(compare);
   return first && second && compare(first, second) < 0 ? first : undefined;
 }
@@ -60,10 +60,10 @@ function getSpan(offer: CentreOffer, group: CentreOffer[]): RankedOffer['span'] 
 
 /** Groups offers by currency, because a price is compared only with prices in the same one. */
 export function groupOffers(offers: CentreOffer[], sort: OfferSort): OfferGroup[] {
-  const topRated = findWinner(offers, COMPARATORS.rating);
+  const topRated = findBestOffer(offers, COMPARATORS.rating);
   return CURRENCIES.map((currency) => {
     const group = offers.filter((offer) => offer.currency === currency).sort(COMPARATORS[sort]);
-    const lowest = findWinner(group, COMPARATORS.price);
+    const lowest = findBestOffer(group, COMPARATORS.price);
     return {
       currency,
       offers: group.map((offer) => ({

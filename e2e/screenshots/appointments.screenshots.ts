@@ -5,6 +5,7 @@ import { type AppointmentStatus, listAppointments } from '@/types/generated';
 import { type Account, createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
 import { bookConfirmedVisit, bookFirstSlot, createEndedVisit } from '../support/appointments';
+import { getButton, pressButton } from '../support/buttons';
 import { setDeviceState } from '../support/device';
 import { captureScreens } from './captureScreens';
 
@@ -28,9 +29,6 @@ async function openSeededAppointment(page: Page, status: AppointmentStatus) {
   await page.getByText(/^\d\d:\d\d – \d\d:\d\d$/).waitFor();
 }
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-
 captureScreens('appointments', {
   async offline({ page, getT, capture }) {
     await openAppointments(page, await signInAs('patient@esen.test'));
@@ -40,7 +38,7 @@ captureScreens('appointments', {
     await page.getByText('Root canal treatment').waitFor();
     await capture('past');
     await page.context().setOffline(true);
-    await page.getByRole('button', { name: /Root canal treatment/ }).click();
+    await pressButton(page, /Root canal treatment/);
     await page.getByText(getT('appointments')('timeline.completed')).waitFor();
   },
 
@@ -67,11 +65,11 @@ captureScreens('appointments', {
     const t = getT('appointments');
     await openSeededAppointment(page, 'confirmed');
     await capture('confirmed');
-    await pressButton(page, t('actions.cancel'));
+    await getButton(page, t('actions.cancel')).first().click();
     await capture('cancel');
-    await pressButton(page, t('cancelSheet.keep'));
+    await getButton(page, t('cancelSheet.keep')).first().click();
     await setDeviceState(page, { permissions: { calendar: 'denied' } });
-    await pressButton(page, t('calendarEvent.add'));
+    await getButton(page, t('calendarEvent.add')).first().click();
   },
 
   async rescheduling({ page, getT, capture }) {
@@ -79,18 +77,18 @@ captureScreens('appointments', {
     const { id: appointmentId } = await bookConfirmedVisit(patient, staff);
     await openApp(page, patient);
     await navigateTo(page, 'AppointmentDetail', { appointmentId });
-    await pressButton(page, getT('appointments')('calendarEvent.add'));
-    await pressButton(page, getT('appointments')('actions.reschedule'));
+    await getButton(page, getT('appointments')('calendarEvent.add')).first().click();
+    await getButton(page, getT('appointments')('actions.reschedule')).first().click();
     await page
       .getByRole('radio', { name: /^\d\d:\d\d$/ })
       .last()
       .click();
-    await pressButton(page, getT('common')('continue'));
+    await getButton(page, getT('common')('continue')).first().click();
     await capture('reschedule-summary');
-    await pressButton(page, getT('booking')('summary.send'));
-    await pressButton(page, getT('booking')('sent.view'));
+    await getButton(page, getT('booking')('summary.send')).first().click();
+    await getButton(page, getT('booking')('sent.view')).first().click();
     await capture('replacement');
-    await pressButton(page, getT('appointments')('notice.viewCurrent'));
+    await getButton(page, getT('appointments')('notice.viewCurrent')).first().click();
     await page.getByText(getT('appointments')('calendarEvent.present')).last().waitFor();
   },
 
@@ -99,7 +97,7 @@ captureScreens('appointments', {
 
   async review({ page, getT }) {
     await openSeededAppointment(page, 'completed');
-    await pressButton(page, getT('appointments')('actions.review'));
+    await getButton(page, getT('appointments')('actions.review')).first().click();
     await page.getByRole('radio', { name: getT('common')('starCount', { count: 4 }) }).click();
   },
 });
@@ -120,8 +118,8 @@ captureScreens('calendar', {
       .first()
       .waitFor();
     await capture('awaiting');
-    await pressButton(page, t('decline.label'));
-    await pressButton(page, t('reasons.specialistAway'));
+    await getButton(page, t('decline.label')).first().click();
+    await getButton(page, t('reasons.specialistAway')).first().click();
   },
 
   async 'no-show'({ page, getT, capture }) {
@@ -133,7 +131,7 @@ captureScreens('calendar', {
     await capture('request');
     const appointmentId = await createEndedVisit(patient, staff);
     await navigateTo(page, 'AppointmentDetail', { appointmentId });
-    await pressButton(page, getT('calendar')('mark_no_show.label'));
+    await getButton(page, getT('calendar')('mark_no_show.label')).first().click();
   },
 
   async 'awaiting-empty'({ page, getT, capture }) {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createPatient } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { getButton } from '../support/buttons';
 import { captureScreens } from './captureScreens';
 
 const DETAIL_PATH = /^\/articles\/[\da-f-]{36}$/;
@@ -28,7 +29,7 @@ captureScreens('articles', {
     await page.getByRole('radio').nth(1).waitFor();
     await capture('list-all');
     await page.getByRole('radio').nth(1).click();
-    await page.getByRole('button', { name: /your gums|Diş etlerinize/ }).waitFor();
+    await getButton(page, /your gums|Diş etlerinize/).waitFor();
   },
   async loading({ page }) {
     await stallRequests(page, '/articles');

@@ -6,6 +6,7 @@ import { formatWeekdayDate } from '@/utils/dates';
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
 import { bookFirstSlot } from '../support/appointments';
+import { pressButton } from '../support/buttons';
 import { captureScreens } from './captureScreens';
 
 const TIME_PATTERN = /^\d\d:\d\d$/;
@@ -33,19 +34,21 @@ captureScreens('booking', {
       .first()
       .click();
     await capture('closed-day');
-    await page.getByRole('button', { name: getT('booking')('time.month'), exact: true }).click();
+    await pressButton(page, getT('booking')('time.month'));
   },
 
   async sent({ page, language, getT, capture }) {
     const staff = await openTimeStep(page);
     const sendButton = page.getByRole('button', { name: getT('booking')('summary.send') });
     const continueButton = page.getByRole('button', { name: getT('common')('continue') });
-    const rival = await bookFirstSlot(await createPatient(), staff);
-    await page.getByRole('radio', { name: formatWeekdayDate(rival.localDate, language) }).click();
-    await page.getByRole('radio', { name: rival.localTime }).click();
+    const conflict = await bookFirstSlot(await createPatient(), staff);
+    await page
+      .getByRole('radio', { name: formatWeekdayDate(conflict.localDate, language) })
+      .click();
+    await page.getByRole('radio', { name: conflict.localTime }).click();
     await continueButton.click();
     await capture('summary');
-    await confirmAppointment({ client: staff.client, path: { appointment_id: rival.id } });
+    await confirmAppointment({ client: staff.client, path: { appointment_id: conflict.id } });
     await sendButton.click();
     await page.getByText(getT('errors')('slot_taken')).waitFor();
     await capture('slot-taken');

@@ -6,16 +6,16 @@ import { formatWeekday } from '@/utils/openingHours';
 
 import { createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp } from '../support/app';
-import { createPhoto } from '../support/centres';
+import { getButton, pressButton } from '../support/buttons';
 import { chooseFiles, pickDateOrTime, setDeviceState } from '../support/device';
+import { createGradientPhoto } from '../support/photos';
 import { captureScreens } from './captureScreens';
 
 captureScreens('centre-editor', {
   async reply({ page, getT, capture }) {
     const t = getT('centreEditor');
     const press = (name: string) => page.getByRole('button', { name }).first().click();
-    const goBack = () =>
-      page.getByRole('button', { name: getT('common')('back'), exact: true }).click();
+    const goBack = () => getButton(page, getT('common')('back')).click();
     await openApp(page, await signInAs('staff2@esen.test'));
     await navigateTo(page, 'CentreTabs', { screen: 'CentreAccount' });
     await page.getByText(t('overview.listed')).waitFor();
@@ -109,7 +109,7 @@ captureScreens('centre-editor', {
       formatIsoDate(addDays(new Date(), 3)),
     );
     await capture('closed-dates-sheet');
-    await page.getByRole('button', { name: t('add'), exact: true }).click();
+    await pressButton(page, t('add'));
     await page.getByRole('dialog').waitFor({ state: 'detached' });
   },
 
@@ -144,7 +144,7 @@ captureScreens('centre-editor', {
     await page.getByRole('button', { name: t('photos.add') }).click();
     await chooseFiles(
       page.getByRole('button', { name: getT('attachments')('sources.library') }),
-      await Promise.all([190, 20, 120].map((hue) => createPhoto(page, hue))),
+      await Promise.all([190, 20, 120].map((hue) => createGradientPhoto(page, hue))),
     );
     await page.getByLabel(getT('centres')('profile.photo', { position: 3, total: 3 })).waitFor();
     await capture('photos');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createPatient } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { pressButton } from '../support/buttons';
 import { findCentreId } from '../support/centres';
 import { setDeviceState } from '../support/device';
 import { captureScreens } from './captureScreens';
@@ -25,7 +26,7 @@ captureScreens('centres', {
     await capture('search-by-city');
     await page.getByRole('button', { name: t('location.promptAction') }).click();
     await page.getByText(t('search.sort.distance'), { exact: true }).waitFor();
-    await page.getByRole('button', { name: t('search.rating'), exact: true }).click();
+    await pressButton(page, t('search.rating'));
     await page.getByRole('button', { name: t('search.ratingAndUp', { rating: 4.5 }) }).click();
     for (const name of ['Moda Ağız ve Diş', 'Boğaz Dental', 'Ada Klinik']) {
       await page.getByRole('checkbox', { name: t('compare.toggleLabel', { name }) }).click();
@@ -45,7 +46,7 @@ captureScreens('centres', {
     await page.getByText(t('location.denied')).waitFor();
     await page.getByText('Moda Ağız ve Diş').waitFor();
     await capture('search-location-denied');
-    await page.getByRole('button', { name: t('search.area'), exact: true }).click();
+    await pressButton(page, t('search.area'));
     await capture('search-area-filter');
     await page.getByRole('button', { name: getT('common')('close') }).click();
     await page.getByRole('searchbox').fill('xyzzy');

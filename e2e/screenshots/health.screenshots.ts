@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Account, createPatient, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { getButton, pressButton } from '../support/buttons';
 import { pickDateOrTime, setDeviceState } from '../support/device';
 import { captureScreens } from './captureScreens';
 
@@ -17,26 +18,23 @@ async function openHealth(
   await navigateTo(page, 'PatientTabs', { screen: 'Health' });
 }
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
 captureScreens('health', {
   async 'delete-medication'({ page, getT, capture }) {
     const t = getT('health');
     await openHealth(page, await signInAs('patient@esen.test'));
     await page.getByText('Amoksisilin').waitFor();
     await capture('health');
-    await getButton(page, t('water.entryCount', { count: 4 })).click();
+    await pressButton(page, t('water.entryCount', { count: 4 }));
     await capture('water-entries');
-    await getButton(page, /^Amoksisilin 500/).click();
+    await pressButton(page, /^Amoksisilin 500/);
     await page.getByText(t('detail.history')).waitFor();
     await capture('medication');
     await getButton(page, /08:00: /)
       .last()
       .click();
     await capture('dose');
-    await getButton(page, getT('common')('close')).click();
-    await getButton(page, t('detail.delete')).click();
+    await pressButton(page, getT('common')('close'));
+    await pressButton(page, t('detail.delete'));
   },
 
   async 'exact-alarms'({ page, getT, capture }) {
@@ -57,7 +55,7 @@ captureScreens('health', {
     await openHealth(page, await createPatient());
     await page.getByText(t('medications.emptyTitle')).waitFor();
     await capture('empty');
-    await getButton(page, t('water.otherAmount')).click();
+    await pressButton(page, t('water.otherAmount'));
     await page.getByRole('textbox').fill('2500');
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();
@@ -66,12 +64,12 @@ captureScreens('health', {
   async 'name-offer'({ page, getT, capture }) {
     const t = getT('health');
     await openHealth(page, await createPatient());
-    await getButton(page, t('medications.addMedication')).click();
+    await pressButton(page, t('medications.addMedication'));
     const nameField = page.getByRole('textbox', { name: t('editor.name') });
     await nameField.fill('amok');
     await capture('editor');
     await nameField.fill('Amoksisilin + klavulanik asit (uzatılmış salımlı)');
-    await getButton(page, t('editor.addTime')).click();
+    await pressButton(page, t('editor.addTime'));
     await pickDateOrTime(getButton(page, /: 20:00$/), '08:00');
     await page.getByRole('switch', { name: t('editor.hasEndDate') }).click();
     await pickDateOrTime(getButton(page, new RegExp(`^${t('editor.endDate')}:`)), '2020-01-01');
@@ -80,7 +78,7 @@ captureScreens('health', {
     await getButton(page, t('editor.removeTime', { time: '08:00' }))
       .last()
       .click();
-    await getButton(page, getT('common')('save')).click();
+    await pressButton(page, getT('common')('save'));
     await getButton(page, t('nameOffer.accept')).scrollIntoViewIfNeeded();
   },
 
@@ -98,10 +96,10 @@ captureScreens('health', {
     await openHealth(page, await createPatient());
     // The server refuses a record from a phone whose clock is set to another century.
     await page.clock.setSystemTime('2201-01-01');
-    await getButton(page, t('water.add', { amountMl: 200 })).click();
+    await pressButton(page, t('water.add', { amountMl: 200 }));
     await getButton(page, t('storage.review')).waitFor();
     await capture('rejected-notice');
-    await getButton(page, t('storage.review')).click();
+    await pressButton(page, t('storage.review'));
   },
 
   async loading({ page, getT }) {

@@ -4,6 +4,7 @@ import { listThreads } from '@/types/generated';
 
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
+import { getButton, pressButton } from '../support/buttons';
 import { chooseFiles, setDeviceState } from '../support/device';
 import {
   createConversation,
@@ -15,8 +16,6 @@ import { captureScreens } from './captureScreens';
 
 const MESSAGES_PATH = /\/threads\/.+\/messages$/;
 const CENTRE_NAME = 'Özel Nişantaşı Ağız ve Diş Sağlığı Polikliniği';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function openSeededThread(page: Page, email: Parameters<typeof signInAs>[0], title: string) {
   const account = await signInAs(email);
@@ -69,17 +68,17 @@ captureScreens('messages', {
     await capture('thread');
     await page.context().setOffline(true);
     await setDeviceState(page, { recordingDurationSec: 30 });
-    await getButton(page, t('voice.record')).click();
+    await pressButton(page, t('voice.record'));
     await page.getByRole('timer').getByText('0:30').waitFor();
     await capture('thread-recording');
-    await getButton(page, t('voice.send')).click();
+    await pressButton(page, t('voice.send'));
     await page.getByText(t('status.pending')).waitFor();
   },
   async 'photo-viewer'({ page, getT, capture }) {
     await openSeededThread(page, 'staff@esen.test', 'Lukas Brandt');
     await page.getByAltText('x-ray.jpg').waitFor();
     await capture('thread-staff');
-    await getButton(page, getT('attachments')('openFile', { name: 'x-ray.jpg' })).click();
+    await pressButton(page, getT('attachments')('openFile', { name: 'x-ray.jpg' }));
     await page.getByRole('dialog').getByAltText('x-ray.jpg').waitFor();
   },
   async 'thread-emergency'({ page, getT, capture }) {
@@ -111,18 +110,18 @@ captureScreens('messages', {
     await page
       .getByRole('textbox', { name: t('composer.placeholder') })
       .fill('Perşembe günü gelebilir miyim?');
-    await getButton(page, t('composer.send')).click();
+    await pressButton(page, t('composer.send'));
     await getButton(page, t('retry')).waitFor();
   },
   async 'thread-send-files'({ page, getT, capture }) {
     const t = getT('messages');
     await openNewThread(page);
     await setDeviceState(page, { permissions: { microphone: 'denied' } });
-    await getButton(page, t('voice.record')).click();
+    await pressButton(page, t('voice.record'));
     await page.getByText(t('voice.deniedTitle')).waitFor();
     await capture('thread-microphone-denied');
     const photo = { name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() };
-    await getButton(page, t('composer.attach')).click();
+    await pressButton(page, t('composer.attach'));
     await capture('thread-attach');
     await chooseFiles(getButton(page, getT('attachments')('sources.library')), [photo, photo]);
     await page.getByText(t('composer.confirmTitle', { count: 2 })).waitFor();
@@ -130,18 +129,18 @@ captureScreens('messages', {
   async 'thread-blocked'({ page, getT, capture }) {
     const t = getT('messages');
     await openNewThread(page);
-    await getButton(page, t('thread.options')).click();
+    await pressButton(page, t('thread.options'));
     await capture('thread-menu');
-    await getButton(page, t('report.action')).click();
+    await pressButton(page, t('report.action'));
     await capture('thread-choose-report');
-    await getButton(page, t('report.choose')).click();
+    await pressButton(page, t('report.choose'));
     await page.getByRole('radio').first().click();
     await capture('report');
-    await getButton(page, getT('common')('close')).click();
-    await getButton(page, t('thread.options')).click();
-    await getButton(page, t('block.action')).click();
+    await pressButton(page, getT('common')('close'));
+    await pressButton(page, t('thread.options'));
+    await pressButton(page, t('block.action'));
     await capture('thread-block');
-    await getButton(page, t('block.confirm')).click();
+    await pressButton(page, t('block.confirm'));
     await page.getByText(t('block.blockedBySelf')).waitFor();
   },
 });

@@ -4,9 +4,10 @@ import { listRequests, type RequestStatus } from '@/types/generated';
 
 import { createPatient, createStaff, signInAs } from '../support/accounts';
 import { failRequests, navigateTo, openApp, stallRequests } from '../support/app';
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { chooseFiles, setDeviceState } from '../support/device';
-import { createPhoto, sendCentreOffer, sendDentalRequest } from '../support/requests';
+import { createPhoto } from '../support/photos';
+import { sendCentreOffer, sendDentalRequest } from '../support/requests';
 import { captureScreens } from './captureScreens';
 
 const COMPLAINTS = {
@@ -43,7 +44,7 @@ captureScreens('new-request', {
     await navigateTo(page, 'NewRequest');
     await page.getByRole('textbox').fill(COMPLAINTS[language]);
     await capture('1-complaint');
-    await getButton(page, t('complaint.match')).click();
+    await pressButton(page, t('complaint.match'));
     await page.getByText(t('area.bestMatch')).waitFor();
     await capture('2-area');
     await continueButton.click();
@@ -53,15 +54,15 @@ captureScreens('new-request', {
     await stallRequests(page, '/attachments');
     await chooseFiles(photoButton, [createPhoto('Panoramik diş röntgeni 2027.png')]);
     await capture('3-files');
-    await getButton(page, t('files.remove', { name: 'Panoramik diş röntgeni 2027.png' })).click();
+    await pressButton(page, t('files.remove', { name: 'Panoramik diş röntgeni 2027.png' }));
     await continueButton.click();
-    await getButton(page, getT('centres')('location.promptAction')).click();
+    await pressButton(page, getT('centres')('location.promptAction'));
     await page.getByRole('checkbox', { name: ' km' }).nth(0).click();
     await page.getByRole('checkbox').nth(1).click();
     await capture('4-centres');
     await continueButton.click();
     await capture('5-review');
-    await getButton(page, t('review.send', { count: 2 })).click();
+    await pressButton(page, t('review.send', { count: 2 }));
     await page.getByText(t('sent.title')).waitFor();
   },
 
@@ -73,14 +74,14 @@ captureScreens('new-request', {
     await navigateTo(page, 'NewRequest');
     await page.getByRole('textbox').fill(EMERGENCIES[language]);
     await capture('emergency');
-    await getButton(page, t('complaint.match')).click();
+    await pressButton(page, t('complaint.match'));
     await page.getByRole('radio').first().click();
     await capture('manual-area');
-    await getButton(page, getT('common')('continue')).click();
-    await getButton(page, getT('attachments')('sources.camera')).click();
+    await pressButton(page, getT('common')('continue'));
+    await pressButton(page, getT('attachments')('sources.camera'));
     await page.getByText(getT('attachments')('cameraDenied')).waitFor();
     await capture('camera-denied');
-    await getButton(page, t('files.skip')).click();
+    await pressButton(page, t('files.skip'));
     await page.getByRole('checkbox').first().waitFor();
   },
 });
@@ -172,8 +173,8 @@ captureScreens('inbox', {
     await capture('request');
     await page.getByRole('button', { name: 'x-ray' }).click();
     await capture('photo');
-    await getButton(page, getT('common')('close')).click();
-    await getButton(page, t('detail.makeOffer')).click();
+    await pressButton(page, getT('common')('close'));
+    await pressButton(page, t('detail.makeOffer'));
     await page.getByLabel(t('form.priceMin')).fill('9.500');
     await page.getByLabel(t('form.priceMax')).fill('12000');
     await page.getByRole('checkbox').first().click();
@@ -190,10 +191,10 @@ captureScreens('inbox', {
     await navigateTo(page, 'InboxRequest', { requestId });
     await page.getByText(t('detail.yourOffer')).waitFor();
     await capture('offered');
-    await getButton(page, t('detail.withdraw')).click();
-    await getButton(page, t('detail.withdraw')).click();
-    await getButton(page, t('detail.decline')).click();
-    await getButton(page, t('detail.declineAction')).click();
+    await pressButton(page, t('detail.withdraw'));
+    await pressButton(page, t('detail.withdraw'));
+    await pressButton(page, t('detail.decline'));
+    await pressButton(page, t('detail.declineAction'));
     await page.getByRole('tab', { name: t('segments.closed') }).click();
     await page.getByText(t('closedRequest'), { exact: true }).waitFor();
   },

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { searchCentres } from '@/types/generated';
 
 import type { Account } from './accounts';
@@ -9,21 +7,4 @@ export async function findCentreId(account: Account, query: string): Promise<str
   const [centre] = data.items;
   if (!centre) throw new Error(`No listed centre matches query "${query}"`);
   return centre.id;
-}
-
-/** A PNG with a gradient in `hue`, for a file picker. */
-export async function createPhoto(page: Page, hue: number) {
-  const dataUrl = await page.evaluate((startHue) => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 800, height: 600 });
-    const context = canvas.getContext('2d');
-    if (!context) throw new Error('The canvas has no 2d context');
-    const gradient = context.createLinearGradient(0, 0, 800, 600);
-    gradient.addColorStop(0, `hsl(${startHue} 60% 75%)`);
-    gradient.addColorStop(1, `hsl(${startHue + 40} 50% 40%)`);
-    context.fillStyle = gradient;
-    context.fillRect(0, 0, 800, 600);
-    return canvas.toDataURL();
-  }, hue);
-  const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(',')), 'base64');
-  return { name: `photo-${hue}.png`, mimeType: 'image/png', buffer };
 }

@@ -14,13 +14,6 @@ export async function waitForMatcher({ client }: Account): Promise<void> {
   await expect(() => matchComplaint({ client, body: { text: DENTAL_COMPLAINT } })).toPass();
 }
 
-/** A valid PNG of one pixel. */
-export function createPhoto(name: string) {
-  const base64 =
-    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
-  return { name, mimeType: 'image/png', buffer: Buffer.from(base64, 'base64') };
-}
-
 /** Returns the id of a dental request to `centres`. */
 export async function sendDentalRequest(
   patient: Account,

@@ -39,15 +39,15 @@ function waitForResult<Result>(
   listen?: (report: (result: Result) => void) => () => void,
 ): Promise<Result | undefined> {
   return new Promise((resolve) => {
-    const giveUp = () => settle(undefined);
-    const timer = setTimeout(giveUp, timeoutMs);
+    const stopWaiting = () => settle(undefined);
+    const timer = setTimeout(stopWaiting, timeoutMs);
     const unsubscribe = listen?.(settle);
-    signal.addEventListener('abort', giveUp);
+    signal.addEventListener('abort', stopWaiting);
 
     function settle(result: Result | undefined): void {
       clearTimeout(timer);
       unsubscribe?.();
-      signal.removeEventListener('abort', giveUp);
+      signal.removeEventListener('abort', stopWaiting);
       resolve(result);
     }
   });
