@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/AppRoot';
 import { useSessionStore } from '@/context/sessionStore';
@@ -8,6 +8,7 @@ import type { DeviceServices } from '@/types/device';
 import type { User } from '@/types/session';
 
 import { TEST_API_URL } from './api';
+import { flushEffects } from './interactions';
 
 /** A cold start of the whole app, on a phone that holds a session of `user`. */
 export async function startApp(user: User, deviceServices: DeviceServices): Promise<void> {
@@ -15,5 +16,5 @@ export async function startApp(user: User, deviceServices: DeviceServices): Prom
   await storage.saveSession({ token: 'token', user });
   useSessionStore.setState(useSessionStore.getInitialState());
   render(<AppRoot apiUrl={TEST_API_URL} deviceServices={deviceServices} />);
-  await act(async () => undefined);
+  await flushEffects();
 }

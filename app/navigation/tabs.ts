@@ -12,7 +12,7 @@ import { useOfferedRequestCount } from '@/hooks/useRequests';
 import { useUnreadThreadCount } from '@/hooks/useThreads';
 import type { CentreTabName, PatientTabName, Tab } from '@/types/navigation';
 
-export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
+export const patientTabs: Record<PatientTabName, Tab> = {
   Home: { component: HomeScreen },
   Requests: { component: RequestsScreen, useBadgeCount: useOfferedRequestCount },
   Appointments: { component: AppointmentsScreen },
@@ -20,7 +20,7 @@ export const patientTabs: Partial<Record<PatientTabName, Tab>> = {
   Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },
 };
 
-export const centreTabs: Partial<Record<CentreTabName, Tab>> = {
+export const centreTabs: Record<CentreTabName, Tab> = {
   Inbox: { component: InboxScreen, useBadgeCount: useNewRequestCount },
   Calendar: { component: CalendarScreen, useBadgeCount: useAwaitingAppointmentCount },
   Messages: { component: ThreadsScreen, useBadgeCount: useUnreadThreadCount },

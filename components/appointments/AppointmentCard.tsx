@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, IconText, RatingStars, Row, Stack, Text } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { AppointmentView } from '@/types/generated';
+import { isActiveAppointment } from '@/utils/appointments';
 import { formatPattern } from '@/utils/dates';
 import { formatDeviceTime } from '@/utils/slots';
 
@@ -19,8 +20,8 @@ interface AppointmentCardProps {
 export function AppointmentCard({ appointment, onPress }: AppointmentCardProps) {
   const { t } = useTranslation('appointments');
   const language = useLanguage();
-  const { status, localDate, localTime, reviewRating, allowedActions } = appointment;
-  const isActive = status === 'requested' || status === 'confirmed';
+  const { localDate, localTime, reviewRating, allowedActions } = appointment;
+  const isActive = isActiveAppointment(appointment);
   const deviceTime = isActive && formatDeviceTime(appointment, language);
   const weekday = formatPattern(localDate, 'EEE', language);
   return (

@@ -1,5 +1,5 @@
 import { Chip } from '@/components/ui';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLocalizedName } from '@/hooks/useAreas';
 
 import { type AreaAppearance, getAreaAppearance } from './appearance';
 
@@ -12,6 +12,6 @@ interface AreaChipProps {
 
 export function AreaChip({ area, ...chipProps }: AreaChipProps) {
   const { icon, tone } = getAreaAppearance(area);
-  const label = useLanguage() === 'tr' ? area.nameTr : area.nameEn;
-  return <Chip label={label} icon={icon} iconColor={tone} {...chipProps} />;
+  const getName = useLocalizedName();
+  return <Chip label={getName(area)} icon={icon} iconColor={tone} {...chipProps} />;
 }

@@ -33,7 +33,7 @@ export function CentreAppointmentScreen({ route }: ScreenProps<'AppointmentDetai
         {(appointment) => (
           <>
             <AppointmentSummary appointment={appointment} />
-            <PatientRow appointment={appointment} />
+            <PatientContactRow appointment={appointment} />
             {appointment.note ? (
               <TitledCard title={t('details.patientNote')}>
                 <Text>{appointment.note}</Text>
@@ -47,7 +47,7 @@ export function CentreAppointmentScreen({ route }: ScreenProps<'AppointmentDetai
   );
 }
 
-function PatientRow({ appointment }: { appointment: AppointmentView }) {
+function PatientContactRow({ appointment }: { appointment: AppointmentView }) {
   const { t } = useTranslation('calendar');
   const { openThread, isPending } = useOpenThread();
   const { id, patientName, patientAge, patientCity } = appointment;

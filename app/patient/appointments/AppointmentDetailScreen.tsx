@@ -8,6 +8,7 @@ import { BackHeader, QueryView, RatingStars, Screen, SkeletonList, Text } from '
 import { useAppointment } from '@/hooks/useAppointments';
 import type { AppointmentView } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
+import { isActiveAppointment } from '@/utils/appointments';
 
 import { CentreRow } from './CentreRow';
 import { ChangeActions } from './ChangeActions';
@@ -30,7 +31,7 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
 
 function AppointmentDetails({ appointment }: { appointment: AppointmentView }) {
   const { t } = useTranslation('appointments');
-  const { status, note, reviewRating, reviewText } = appointment;
+  const { note, reviewRating, reviewText } = appointment;
   const centre = {
     name: appointment.centreName,
     address: appointment.centreAddress,
@@ -49,7 +50,7 @@ function AppointmentDetails({ appointment }: { appointment: AppointmentView }) {
           {reviewText ? <Text>{reviewText}</Text> : null}
         </TitledCard>
       )}
-      {(status === 'requested' || status === 'confirmed') && <LocationCard centre={centre} />}
+      {isActiveAppointment(appointment) && <LocationCard centre={centre} />}
       <ChangeActions appointment={appointment} />
       <AppointmentTimeline appointment={appointment} />
       {note ? (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
 import { useAddToCalendar, useCalendarEventLocation } from '@/hooks/useCalendarEvents';
 import type { AppointmentView } from '@/types/generated';
+import { isActiveAppointment } from '@/utils/appointments';
 
 interface ActionProps {
   appointment: AppointmentView;
@@ -12,11 +13,11 @@ interface ActionProps {
 
 /** The footer of a patient's appointment, or null if there is nothing to do but wait. */
 export function renderMainAction(appointment: AppointmentView): ReactElement | null {
-  const { status, closureCause, allowedActions } = appointment;
+  const { closureCause, allowedActions } = appointment;
   if (allowedActions.includes('add_to_calendar'))
     return <CalendarAction appointment={appointment} />;
   if (allowedActions.includes('review')) return <ReviewAction appointment={appointment} />;
-  if (status === 'requested' || status === 'confirmed') return null;
+  if (isActiveAppointment(appointment)) return null;
   if (closureCause === 'rescheduled' || closureCause === 'suspension') return null;
   return <RebookAction appointment={appointment} />;
 }
