@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -41,6 +43,11 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
+});
+
+// As in the app, icon fonts load before the first render. An icon would otherwise update later.
+beforeAll(async () => {
+  if (isScreenTest) await Promise.all([Ionicons.loadFont(), MaterialCommunityIcons.loadFont()]);
 });
 
 beforeEach(async () => {

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { fillField, pressButton } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { client } from '@/types/generated/client.gen';
 
@@ -19,13 +20,11 @@ const advanceTime = (elapsedMs: number) => act(() => jest.advanceTimersByTimeAsy
 
 beforeEach(() => {
   adapter.mockClear();
-  jest.useFakeTimers();
   client.setConfig({ adapter });
   renderScreen(EmailScreen, undefined, { user: null });
-  fireEvent.changeText(screen.getByLabelText('Email'), 'elif@example.com');
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Email', 'elif@example.com');
+  await pressButton('Send code');
 });
-afterEach(() => jest.useRealTimers());
 
 test('shows a spinner until the timeout', async () => {
   await advanceTime(9900);
@@ -42,7 +41,7 @@ test('shows an error after 10 seconds', async () => {
 test('the retry button sends the same address again', async () => {
   await advanceTime(10_100);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   await advanceTime(0);
 
   const expectedBody = JSON.stringify({ email: 'elif@example.com' });
