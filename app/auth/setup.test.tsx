@@ -68,7 +68,7 @@ test.each(['92', '2999', 'abcd'])(
     renderScreen<'Onboarding'>(OnboardingScreen, undefined, { user });
     await fillField('Birth year (optional)', year);
 
-    pressButton('Get started');
+    await pressButton('Get started');
 
     expect(await screen.findByText(/Enter a year from 1900/)).toBeOnTheScreen();
   },
