@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const VARIANT_COLORS = {
+const variantColors = {
   primary: { background: 'accent', foreground: 'onAccent' },
   tonal: { background: 'accentTint', foreground: 'accent' },
   text: { background: 'transparent', foreground: 'accent' },
@@ -25,7 +25,7 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
-  variant?: keyof typeof VARIANT_COLORS;
+  variant?: keyof typeof variantColors;
   size?: 'regular' | 'small';
   trailingIcon?: IconName;
   /** Shows a spinner and ignores presses. */
@@ -51,7 +51,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const palette = usePalette();
-  const colors = VARIANT_COLORS[variant];
+  const colors = variantColors[variant];
   const foreground = disabled ? 'muted' : colors.foreground;
   const background = disabled && variant !== 'text' ? 'recessed' : colors.background;
 

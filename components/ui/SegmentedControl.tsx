@@ -8,7 +8,7 @@ import { createStyleHook } from '@/context/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TRACK_PADDING = 3;
+const trackPadding = 3;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             haptic
             role="tab"
             aria-selected={isSelected}
-            hitSlop={TRACK_PADDING}
+            hitSlop={trackPadding}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyleHook((palette) => ({
   track: {
     flexDirection: 'row',
-    padding: TRACK_PADDING,
+    padding: trackPadding,
     borderRadius: radius.control,
     backgroundColor: palette.recessed,
   },
@@ -63,7 +63,7 @@ const useStyles = createStyleHook((palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
+    minHeight: sizes.touchTarget - 2 * trackPadding,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.segment,
   },

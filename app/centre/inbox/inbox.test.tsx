@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { useInboxEvents } from '@/hooks/useInbox';

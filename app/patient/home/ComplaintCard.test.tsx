@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { NewRequestScreen } from '@/app/patient/new-request/NewRequestScreen';
 import { stubApi } from '@/tests/api';
-import { pressButton } from '@/tests/buttons';
+import { pressButton } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { COMPLAINT } from '@/tests/requests';
 import type { ScreenProps } from '@/types/navigation';
