@@ -1,7 +1,7 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { OverlayProvider } from '@/components/ui';
@@ -113,4 +113,9 @@ export function renderScreen<Name extends keyof RootRoutes>(
     { wrapper: Providers },
   );
   return { ...controls, unmount: result.unmount };
+}
+
+export function renderHookWithProviders<Result>(hook: () => Result, options: RenderOptions = {}) {
+  const { Providers, controls } = createEnvironment(options);
+  return { ...controls, ...renderHook(hook, { wrapper: Providers }) };
 }

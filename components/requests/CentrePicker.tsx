@@ -14,6 +14,7 @@ import {
   RatingSummary,
   SkeletonList,
 } from '@/components/ui';
+import { MAX_SEARCH_LENGTH } from '@/constants/centres';
 import { MAX_REQUEST_CENTRE_COUNT } from '@/constants/requests';
 import { showToast } from '@/context/toast';
 import { useCentreFormat } from '@/hooks/useCentreFormat';
