@@ -1,7 +1,7 @@
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import case, or_, update
+from sqlalchemy import update
 from sqlmodel import col
 
 from esen.gateways.database import Database
@@ -24,12 +24,12 @@ class SocketPushGateway:
 
     async def register(self, user_id: UUID, token: str) -> None:
         # A token identifies a phone, so it is taken from any account that used the phone before.
-        await self._database.fetch_all(
-            update(User)
-            .where(or_(col(User.id) == user_id, col(User.push_token) == token))
-            .values(push_token=case((col(User.id) == user_id, token)))
-            .returning(col(User.id))
-        )
+        for condition, value in (
+            (col(User.push_token) == token, None),
+            (col(User.id) == user_id, token),
+        ):
+            statement = update(User).where(condition).values(push_token=value)
+            await self._database.fetch_all(statement.returning(col(User.id)))
 
     async def send(self, user_id: UUID, title: str, body: str, link: NotificationLink) -> None:
         event = PushNewEvent(title=title, body=body, link=link)

@@ -20,7 +20,7 @@ from esen.models.reviews import Review
 from esen.models.users import User
 from esen.schemas.appointments import AppointmentAction, AppointmentSegment, AppointmentView
 from esen.schemas.base import Page
-from esen.services.availability import overlaps_period
+from esen.services.availability import MAX_DURATION, overlaps_period
 from esen.services.queries import NOW, PagedQuery, PageRequest, select_fields
 from esen.services.sessions import Caller
 
@@ -135,7 +135,12 @@ IS_IN_UPCOMING_SEGMENT = or_(
 )
 PATIENT_SEGMENTS = {
     AppointmentSegment.UPCOMING: PagedQuery(
-        APPOINTMENTS.where(IS_OF_PATIENT, IS_IN_UPCOMING_SEGMENT), *START_ORDER, descending=False
+        # The lower bound lets the index scan skip the patient's history.
+        APPOINTMENTS.where(
+            IS_OF_PATIENT, IS_IN_UPCOMING_SEGMENT, col(Appointment.starts_at) > NOW - MAX_DURATION
+        ),
+        *START_ORDER,
+        descending=False,
     ),
     AppointmentSegment.PAST: PagedQuery(
         APPOINTMENTS.where(IS_OF_PATIENT, ~IS_IN_UPCOMING_SEGMENT), *START_ORDER

@@ -48,8 +48,9 @@ async def create_attachment(
         size_bytes=len(media.content),
         duration_sec=media.duration_sec,
     )
-    await transaction.runtime.gateways.file_storage.write(attachment.storage_key, media.content)
+    # The row comes first, so that a refused insert leaves no stored file behind.
     await transaction.insert(attachment)
+    await transaction.runtime.gateways.file_storage.write(attachment.storage_key, media.content)
     return attachment
 
 
@@ -68,9 +69,9 @@ async def copy_request_attachments(
     for source in sources.all():
         values = source.model_dump(exclude={"id", "created_at", "request_id", "storage_key"})
         copy = Attachment(**values, storage_key=uuid4().hex)
+        await transaction.insert(copy)
         await storage.write(copy.storage_key, await storage.read(source.storage_key))
         copies.append(copy)
-    await transaction.insert(*copies)
     return copies
 
 

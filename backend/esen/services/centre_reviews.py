@@ -1,9 +1,10 @@
+from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, cast, func
+from sqlalchemy import Date, bindparam, cast, func, select
 from sqlmodel import col
 
-from esen.errors import ConflictError, NotFoundError
+from esen.errors import ConflictError, InvalidInputError, NotFoundError
 from esen.gateways.database import Queryable
 from esen.models.centres import Centre
 from esen.models.reviews import Review
@@ -23,14 +24,21 @@ REVIEWS = PagedQuery(
     Review.created_at,
     Review.id,
 )
+REVIEW_SORT_KEYS = select(col(Review.created_at), col(Review.id)).where(
+    col(Review.id) == bindparam("review_id")
+)
 
 
 async def list_reviews(
     database: Queryable, centre_id: UUID, page: PageRequest
 ) -> Page[CentreReview]:
-    return Page[CentreReview].model_validate(
-        await REVIEWS.fetch_page(database, page, centre_id=centre_id)
-    )
+    """The cursor is a review's id, because a keyset cursor would reveal its exact time."""
+    if page.cursor is not None:
+        page = PageRequest(page.limit, await _resolve_cursor(database, page.cursor))
+    result = await REVIEWS.fetch_page(database, page, centre_id=centre_id)
+    if result["next_cursor"] is not None:
+        result["next_cursor"] = str(result["items"][-1]["id"])
+    return Page[CentreReview].model_validate(result)
 
 
 async def reply_to_review(
@@ -44,3 +52,10 @@ async def reply_to_review(
         review.reply, review.replied_at = text, transaction.now
     elif review.reply != text:
         raise ConflictError(f"Review {review_id} already has a reply")
+
+
+async def _resolve_cursor(database: Queryable, review_id: str) -> str:
+    with suppress(ValueError):
+        if review := await database.fetch_one(REVIEW_SORT_KEYS, review_id=UUID(review_id)):
+            return REVIEWS.encode_cursor(review["created_at"], review["id"])
+    raise InvalidInputError("cursor names no review", fields={"cursor": "invalid"})

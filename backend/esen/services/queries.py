@@ -76,8 +76,13 @@ class PagedQuery:
             parameters |= self._decode_cursor(page.cursor)
         rows = await database.fetch_all(statement, **parameters)
         items = rows[: page.limit]
-        next_cursor = self._encode_cursor(items[-1]) if len(rows) > page.limit else None
-        return {"items": items, "next_cursor": next_cursor}
+        if len(rows) <= page.limit:
+            return {"items": items, "next_cursor": None}
+        last_keys = (items[-1][name] for name in self._key_names)
+        return {"items": items, "next_cursor": self.encode_cursor(*last_keys)}
+
+    def encode_cursor(self, *sort_key_values: Any) -> str:
+        return base64.urlsafe_b64encode(self._cursor_adapter.dump_json(sort_key_values)).decode()
 
     def _build_statement(self, row_limit: int, has_cursor: bool) -> ColumnSelect:
         statement = self._statement.where(self._is_after_cursor) if has_cursor else self._statement
@@ -88,10 +93,6 @@ class PagedQuery:
         self, statement: ColumnSelect, row_limit: ColumnElement[int]
     ) -> ColumnSelect:
         return statement.order_by(*self._sort_order).limit(row_limit)
-
-    def _encode_cursor(self, row: Row) -> str:
-        keys = tuple(row[name] for name in self._key_names)
-        return base64.urlsafe_b64encode(self._cursor_adapter.dump_json(keys)).decode()
 
     def _decode_cursor(self, cursor: str) -> dict[str, Any]:
         try:
