@@ -3,11 +3,14 @@ from sqlmodel import col
 
 from esen.models.centres import Centre, Service
 from esen.models.users import User
+from esen.services.queries import ColumnSelect
 
 
 def _has_row(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     """Unlike EXISTS, never becomes a join with the whole table, so a page stops at its limit."""
-    first_row = select(literal_column("1")).where(*conditions).limit(literal_column("1"))
+    first_row: ColumnSelect = (
+        select(literal_column("1")).where(*conditions).limit(literal_column("1"))
+    )
     return first_row.correlate(Centre).scalar_subquery().is_not(None)
 
 
