@@ -171,3 +171,39 @@ test('a draft and its file survive a restart, and "Request again" copies them', 
   await expect(page.getByText('Waiting for offers').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('img', { name: /^molar\./ })).toHaveJSProperty('naturalWidth', 1);
 });
+
+test('a centre that is added later receives the request', async ({ page }) => {
+  const [patient, first, added] = await Promise.all([
+    createPatient(),
+    createStaff(),
+    createStaff(),
+  ]);
+  const requestId = await sendDentalRequest(patient, [first]);
+  await openApp(page, patient);
+  await navigateTo(page, 'RequestDetail', { requestId });
+
+  await pressButton(page, 'Add centres');
+  await page.getByRole('searchbox').fill(added.centreName);
+  await page.getByRole('checkbox', { name: added.centreName }).click();
+  await pressButton(page, 'Send to 1 centre');
+
+  await expect(page.getByText('Seen by 0 of 2 centres')).toBeVisible();
+  const { data } = await getInboxRequest({ client: added.client, path: { request_id: requestId } });
+  expect(data.complaint).toBe(DENTAL_COMPLAINT);
+});
+
+test('without consent, a complaint stays on the phone until consent is given', async ({ page }) => {
+  let matchCount = 0;
+  page.on('request', (request) => (matchCount += Number(request.url().endsWith('/match'))));
+  await openApp(page, await createPatient({ consentVersion: null }));
+  await page.getByRole('textbox', { name: 'Describe your complaint' }).fill(DENTAL_COMPLAINT);
+  await pressButton(page, 'Describe your complaint');
+
+  await pressButton(page, 'Match');
+  await page.getByRole('checkbox', { name: /^I consent/ }).click();
+  expect(matchCount).toBe(0);
+  await pressButton(page, 'Give consent');
+  await pressButton(page, 'Match');
+
+  await expect(page.getByRole('radio', { name: /^Dental/ })).toBeChecked();
+});

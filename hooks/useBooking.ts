@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { CLOCK_REFETCH_INTERVAL_MS } from '@/constants/appointments';
 import {
@@ -18,12 +19,25 @@ export function useBookingOptions(centreId: string, offerId?: string) {
   });
 }
 
-export function useSlots(serviceId: string, replacesAppointmentId?: string) {
-  return useQuery({
+function getSlotsOptions(serviceId: string, replacesAppointmentId?: string) {
+  return {
     ...listSlotsOptions({ path: { service_id: serviceId }, query: { replacesAppointmentId } }),
     ...LIVE_QUERY_OPTIONS,
     refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
-  });
+  };
+}
+
+export function useSlots(serviceId: string, replacesAppointmentId?: string) {
+  return useQuery(getSlotsOptions(serviceId, replacesAppointmentId));
+}
+
+/** Loads a service's slots before the time step mounts. */
+export function usePrefetchSlots(serviceId?: string, replacesAppointmentId?: string): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (serviceId)
+      void queryClient.prefetchQuery(getSlotsOptions(serviceId, replacesAppointmentId));
+  }, [queryClient, replacesAppointmentId, serviceId]);
 }
 
 export function useRequestAppointment() {

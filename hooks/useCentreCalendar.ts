@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CLOCK_REFETCH_INTERVAL_MS } from '@/constants/appointments';
@@ -17,6 +18,7 @@ import {
   listAwaitingAppointmentsInfiniteOptions,
   listDayAppointmentsInfiniteOptions,
 } from '@/types/generated/@tanstack/react-query.gen';
+import { formatIsoDate } from '@/utils/dates';
 
 import { useAppointmentCacheUpdate } from './useAppointments';
 
@@ -32,13 +34,25 @@ export function useCalendarWeek(date?: string) {
   });
 }
 
-export function useDayAppointments(date: string) {
-  return useInfiniteQuery({
+function getDayOptions(date: string) {
+  return {
     ...listDayAppointmentsInfiniteOptions({ query: { date } }),
     ...cursorPagination,
     initialPageParam: { query: { date } },
     refetchInterval: CLOCK_REFETCH_INTERVAL_MS,
-  });
+  };
+}
+
+export function useDayAppointments(date: string) {
+  return useInfiniteQuery(getDayOptions(date));
+}
+
+/** Loads the device's date, which is nearly always the centre's too, in parallel with the week. */
+export function usePrefetchToday(): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    void queryClient.prefetchInfiniteQuery(getDayOptions(formatIsoDate(new Date())));
+  }, [queryClient]);
 }
 
 export function useAwaitingAppointments() {

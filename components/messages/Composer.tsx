@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmergencyBanner } from '@/components/emergency/EmergencyBanner';
 import { DiscardGuard, FieldError, IconButton, PermissionNotice, Row } from '@/components/ui';
 import { MAX_MESSAGE_LENGTH } from '@/constants/messages';
-import { useConsentSheet } from '@/context/consentSheetStore';
+import { useConsentCheck } from '@/hooks/useConsentCheck';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useOutboxActions } from '@/hooks/useOutboxMessages';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -23,19 +23,13 @@ interface ComposerProps {
 export function Composer({ threadId, unansweredText = '' }: ComposerProps) {
   const { t } = useTranslation('messages');
   const user = useCurrentUser();
-  const openConsentSheet = useConsentSheet((state) => state.open);
+  const checkConsent = useConsentCheck();
   const [text, setText] = useMessageDraft(threadId);
   const { sendText, sendFiles } = useOutboxActions(threadId);
   const recorder = useVoiceRecorder((file) => void sendFiles([file]));
   const isPatient = user.role === 'patient';
   const length = countCodePoints(text);
   const excessLength = length - MAX_MESSAGE_LENGTH;
-
-  function checkConsent(): boolean {
-    const hasConsent = !isPatient || user.consentAt !== null;
-    if (!hasConsent) openConsentSheet();
-    return hasConsent;
-  }
 
   function submitText() {
     if (!checkConsent()) return;

@@ -45,6 +45,11 @@ export function signInAs(email: keyof typeof TEST_LOGINS): Promise<Account> {
   return signIn(email, SIGN_IN_ATTEMPT_COUNT);
 }
 
+/** A new session for an account whose earlier one has ended. */
+export function signInAgain({ user }: Account): Promise<Account> {
+  return signIn(user.email);
+}
+
 /** A signed-in user who has no role yet. */
 export function createUser(): Promise<Account> {
   return signIn(createEmail());

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
 import { maxFontScales } from '@/constants/typography';
-import { useCalendarWeek, useDayAppointments } from '@/hooks/useCentreCalendar';
+import { useCalendarWeek, useDayAppointments, usePrefetchToday } from '@/hooks/useCentreCalendar';
 import type { AppointmentView } from '@/types/generated';
 
 import { StaffAppointmentCard } from './StaffAppointmentCard';
@@ -23,6 +23,7 @@ import { WeekStrip } from './WeekStrip';
 /** Waits for the server's date: the device may be in another time zone than the centre. */
 export function Schedule() {
   const currentWeek = useCalendarWeek();
+  usePrefetchToday();
   if (currentWeek.data) return <DaySchedule today={currentWeek.data.today} />;
   return (
     <ScrollContent>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { errorResponse, pageOf, stubApi, type StubRequest } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
@@ -31,6 +31,13 @@ test('opens on the current date of the centre', async () => {
   renderCalendar();
 
   expect(await screen.findByRole('radio', { name: /Thursday 14 January/ })).toBeChecked();
+});
+
+test('requests the day without waiting for the week', async () => {
+  stubApi({ 'GET /calendar/week': () => new Promise(() => undefined) });
+  renderCalendar();
+
+  await waitFor(() => expect(requests.map(({ route }) => route)).toContain('GET /calendar/day'));
 });
 
 test('the next week shows the same weekday', async () => {

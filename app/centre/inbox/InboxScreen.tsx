@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InboxCard } from '@/components/inbox/InboxCard';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { EmptyState, LargeHeader, QueryList, Screen, SegmentedControl } from '@/components/ui';
+import { useAreas } from '@/hooks/useAreas';
 import { useInbox, useInboxCounts } from '@/hooks/useInbox';
 import { useCurrentUser } from '@/hooks/useSession';
 import type { InboxSegment } from '@/types/generated';
@@ -22,6 +23,8 @@ export function InboxScreen() {
   const [segment, setSegment] = useState<InboxSegment>('new');
   const inbox = useInbox(segment);
   const counts = useInboxCounts();
+  // The rows name their areas, which would otherwise load only after the list.
+  useAreas();
   const showNewAction = { label: t('showNew'), onPress: () => setSegment('new') };
 
   const header = (

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { useInboxEvents } from '@/hooks/useInbox';
@@ -55,6 +55,12 @@ describe('the Inbox', () => {
     await emitEvent({ type: 'request.new', requestId: 'request-1' });
 
     expect(await screen.findByText(COMPLAINT)).toBeOnTheScreen();
+  });
+
+  test('requests the areas without waiting for the list', async () => {
+    const requests = stubApi({});
+    renderWithProviders(<InboxScreen />, options);
+    await waitFor(() => expect(requests.map(({ route }) => route)).toContain('GET /areas'));
   });
 
   test('counts the requests of each segment', async () => {

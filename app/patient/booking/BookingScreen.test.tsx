@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { useConsentSheet } from '@/context/consentSheetStore';
 import { errorResponse, getSentBodies, stubApi } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
 import { fillField, pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
+import { createPatient } from '@/tests/users';
 import type { BookingOptions, SlotCalendar } from '@/types/generated';
 
 import { BookingScreen } from './BookingScreen';
@@ -119,4 +121,26 @@ test('an archived service falls back to the service step', async () => {
   renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'archived-service' });
 
   expect(await screen.findByText('What is the visit for?')).toBeOnTheScreen();
+});
+
+test('requests the slots of a preselected service without waiting for the options', async () => {
+  const requests = stubApi({
+    'GET /centres/centre-1/booking-options': () => new Promise(() => undefined),
+  });
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' });
+
+  await waitFor(() =>
+    expect(requests.map(({ route }) => route)).toContain('GET /services/service-1/slots'),
+  );
+});
+
+test('a booking without consent stays on the phone, and asks for it', async () => {
+  const user = createPatient({ consentAt: null });
+  renderScreen(BookingScreen, { centreId: 'centre-1', serviceId: 'service-1' }, { user });
+  await chooseTime('10:00');
+
+  await pressButton('Send request');
+
+  await waitFor(() => expect(useConsentSheet.getState().isOpen).toBe(true));
+  expect(getSentBodies('POST /appointments')).toEqual([]);
 });

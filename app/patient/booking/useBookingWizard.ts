@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/context/DeviceServicesContext';
-import { useRequestAppointment } from '@/hooks/useBooking';
+import { usePrefetchSlots, useRequestAppointment } from '@/hooks/useBooking';
+import { useConsentCheck } from '@/hooks/useConsentCheck';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { toApiError } from '@/services/api/errors';
 import type { BookingOptions } from '@/types/generated';
@@ -28,6 +29,7 @@ export function useBookingWizard(
   const { t } = useTranslation('booking');
   const { createUuid } = useDeviceServices();
   const showError = useErrorToast();
+  const checkConsent = useConsentCheck();
   const request = useRequestAppointment();
   const noteForm = useForm({
     resolver: zodResolver(createNoteSchema(t)),
@@ -38,6 +40,7 @@ export function useBookingWizard(
   const [slot, setSlot] = useState<SlotChoice | null>(null);
   const [refusal, setRefusal] = useState<{ localDate: string; error: unknown } | null>(null);
   const { offerId, replacesAppointmentId } = params;
+  usePrefetchSlots(serviceId, replacesAppointmentId);
   const service = options?.services.find(({ id }) => id === serviceId);
   // The centre can archive the service at any time.
   const needsService = options !== undefined && service === undefined;
@@ -55,7 +58,7 @@ export function useBookingWizard(
   }
 
   function sendRequest({ note }: { note: string }): void {
-    if (!serviceId || !slot) return;
+    if (!serviceId || !slot || !checkConsent()) return;
     const { clientId, startsAt, localDate } = slot;
     const body = { clientId, serviceId, startsAt, note, offerId, replacesAppointmentId };
     request.mutate(

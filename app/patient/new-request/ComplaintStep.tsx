@@ -12,6 +12,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { MAX_COMPLAINT_LENGTH, MIN_COMPLAINT_LENGTH } from '@/constants/requests';
+import { useConsentCheck } from '@/hooks/useConsentCheck';
 import { useMatchComplaint } from '@/hooks/useMatch';
 import { useDraftActions, useDraftValue } from '@/hooks/useRequestDraft';
 import { toApiError } from '@/services/api/errors';
@@ -31,6 +32,7 @@ export function ComplaintStep() {
   const { t } = useTranslation('newRequest');
   const isValid = useDraftValue((draft) => isValidComplaint(draft.complaint));
   const { getDraft, editDraft } = useDraftActions();
+  const checkConsent = useConsentCheck();
   const match = useMatchComplaint();
 
   function showAreas(newSuggestions: SuggestedArea[]) {
@@ -45,6 +47,7 @@ export function ComplaintStep() {
   }
 
   function matchComplaint() {
+    if (!checkConsent()) return;
     match.mutate(
       { body: { text: getDraft().complaint } },
       {
