@@ -6,16 +6,20 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_BYTES = 6_000_000;
 const TOOLING_SOURCE = /^\/?(dev|e2e|scripts|tests)\/|\.test\.tsx?$/;
+// The Hermes compiler has no build for Linux on Arm, where the smaller JavaScript is measured.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 function checkBundle(platform: string): string[] {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  const fileName = readdirSync(directory).find((name) => name.endsWith('.js')) ?? '';
+  const fileName = readdirSync(directory).find((name) => !name.endsWith('.map')) ?? '';
   const bundlePath = path.join(directory, fileName);
   const { size } = statSync(bundlePath);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
+  console.log(
+    `${platform}: ${(size / 1e6).toFixed(2)} MB (${path.extname(fileName)}), ${sources.length} modules`,
+  );
 
   const problems = sources
     .filter((source) => TOOLING_SOURCE.test(source))
@@ -26,9 +30,8 @@ function checkBundle(platform: string): string[] {
   return problems.map((problem) => `The ${platform} bundle ${problem}`);
 }
 
-// The Hermes compiler has no build for Linux on Arm, hence --no-bytecode.
-const args = `export -p ios -p android --source-maps --no-bytecode --output-dir ${OUTPUT_DIRECTORY}`;
-execFileSync('expo', args.split(' '), {
+const args = `export -p ios -p android --source-maps --output-dir ${OUTPUT_DIRECTORY}`.split(' ');
+execFileSync('expo', HAS_HERMES_COMPILER ? args : [...args, '--no-bytecode'], {
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
   stdio: ['ignore', 'ignore', 'inherit'],
 });

@@ -1,12 +1,10 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameYear,
-  type Locale,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { Locale } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
 

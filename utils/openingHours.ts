@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, parseISO, setDay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { setDay } from 'date-fns/setDay';
 import { minutesInDay } from 'date-fns/constants';
 
 import type { OpeningInterval } from '@/types/generated';

@@ -1,4 +1,6 @@
-import { addHours, parseISO, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 import type { DoseLogRecord, MedicationRecord } from '@/types/generated';
 import type { Dose } from '@/types/health';

@@ -1,4 +1,8 @@
-import { eachDayOfInterval, endOfISOWeek, endOfMonth, parseISO, startOfISOWeek } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { Slot, SlotDay } from '@/types/generated';
 import type { Language } from '@/types/i18n';

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/dimensions';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { HealthRecordChange } from '@/types/generated';
 import type { HealthData, HealthRecord, HealthRecordEdit, SyncState } from '@/types/health';

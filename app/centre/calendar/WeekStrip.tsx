@@ -1,4 +1,5 @@
-import { addWeeks, parseISO } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 

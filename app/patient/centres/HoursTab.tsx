@@ -1,4 +1,5 @@
-import { getDay, parseISO } from 'date-fns';
+import { getDay } from 'date-fns/getDay';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
