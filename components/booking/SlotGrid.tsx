@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName, Row, Stack, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants/dimensions';
-import { maxFontScales } from '@/constants/typography';
 import { createStyleHook } from '@/context/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Slot } from '@/types/generated';
 import { type DayPeriod, groupSlotsByPeriod } from '@/utils/slots';
 
@@ -24,7 +24,7 @@ interface SlotGridProps {
 export function SlotGrid({ slots, selectedStart, onSelect }: SlotGridProps) {
   const { t } = useTranslation('booking');
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > maxFontScales.largeText;
+  const hasLargeText = useHasLargeText();
   return groupSlotsByPeriod(slots).map((group) => (
     <Stack key={group.period} gap="sm" style={styles.group}>
       <Row gap="sm">

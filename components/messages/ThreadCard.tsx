@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Badge, Card, CountBadge, Icon, Row, Stack, Text } from '@/components/ui';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOutboxMessages } from '@/hooks/useOutboxMessages';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -17,6 +18,7 @@ const KIND_ICONS = { image: 'image', document: 'document-text', audio: 'mic' } a
 export function ThreadCard({ thread }: { thread: ThreadSummary }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const language = useLanguage();
   const now = useCurrentTime();
   const preview = getThreadPreview(thread, useOutboxMessages(thread.id).at(-1), useCurrentUser());
@@ -46,7 +48,7 @@ export function ThreadCard({ thread }: { thread: ThreadSummary }) {
         <Stack fill gap="xs">
           <Row gap="sm">
             <Stack fill>
-              <Text variant="cardTitle" numberOfLines={1}>
+              <Text variant="cardTitle" numberOfLines={hasLargeText ? 3 : 1}>
                 {title}
               </Text>
             </Stack>

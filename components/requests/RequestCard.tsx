@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaIcon } from '@/components/areas';
 import { Badge, Card, Row, Stack, Text } from '@/components/ui';
 import { useArea, useLocalizedName } from '@/hooks/useAreas';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { RequestSummary } from '@/types/generated';
 import { formatDayMonth } from '@/utils/dates';
@@ -24,6 +25,8 @@ export function RequestCard({
   const area = useArea(request.areaId);
   const isActive = isActiveRequest(request);
   const { offerCount, centreCount } = request;
+  const hasLargeText = useHasLargeText();
+  const statusBadge = <RequestStatusBadge status={request.status} />;
   return (
     <Card onPress={onPress}>
       <Row>
@@ -34,12 +37,13 @@ export function RequestCard({
             {`${formatDayMonth(request.createdAt, language)} · ${t('centreCount', { count: centreCount })}`}
           </Text>
         </Stack>
-        <RequestStatusBadge status={request.status} />
+        {!hasLargeText && statusBadge}
       </Row>
       <Text color="secondary" numberOfLines={2}>
         {request.complaint}
       </Text>
       <Row wrap gap="sm">
+        {hasLargeText && statusBadge}
         <Badge
           icon={offerCount > 0 ? 'pricetag' : 'pricetag-outline'}
           tone={isActive && offerCount > 0 ? 'accent' : 'neutral'}

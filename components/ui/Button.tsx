@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import type { ColorName } from '@/constants/palette';
+import { maxFontScales } from '@/constants/typography';
 import { usePalette } from '@/context/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,8 @@ interface ButtonProps extends Action {
   disabled?: boolean;
   /** Shares the width of a row with its siblings. */
   fill?: boolean;
+  /** Lower for a button that shares a row, where a word must still fit. */
+  maxFontScale?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -47,6 +50,7 @@ export function Button({
   loading = false,
   disabled = false,
   fill,
+  maxFontScale = fill ? maxFontScales.largeText : maxFontScales.text,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -76,7 +80,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}
-      <Text variant={size === 'small' ? 'cardTitle' : 'button'} color={foreground} align="center">
+      <Text
+        variant={size === 'small' ? 'cardTitle' : 'button'}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </Text>
       {trailingIcon && !loading && <Icon name={trailingIcon} color={foreground} />}

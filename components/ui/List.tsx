@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/dimensions';
 import type { Tone } from '@/constants/palette';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -66,6 +67,7 @@ export function ListRow({
   selected,
   onPress,
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={destructive ? 'error' : tone} size={36} /> : leading}
@@ -78,8 +80,13 @@ export function ListRow({
             {description}
           </Text>
         ) : null}
+        {value && hasLargeText ? (
+          <Text variant="label" color="secondary">
+            {value}
+          </Text>
+        ) : null}
       </Stack>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text variant="label" color="secondary" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/dimensions';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { Action } from './Button';
 import { Row } from './Layout';
@@ -13,8 +14,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap={hasLargeText} justify="space-between" style={styles.header}>
       <Text role="heading" aria-level={2} variant="section">
         {title}
       </Text>

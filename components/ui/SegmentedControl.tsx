@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const trackPadding = 3;
+/** With more options, large text would break words on a 360-point screen. */
+const maxLargeTextOptionCount = 3;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -22,6 +24,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const maxFontScale =
+    options.length > maxLargeTextOptionCount
+      ? maxFontScales.fixedContainer
+      : maxFontScales.largeText;
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -40,7 +46,7 @@ export function SegmentedControl<Value extends string>({
               variant="label"
               align="center"
               color={isSelected ? 'text' : 'muted'}
-              maxFontSizeMultiplier={maxFontScales.largeText}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {option.count ? `${option.label} · ${option.count}` : option.label}

@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { RefreshErrorNotice } from '@/components/ui/QueryView';
 import { radius, sizes, spacing } from '@/constants/dimensions';
+import { maxFontScales } from '@/constants/typography';
 import { useCentre } from '@/hooks/useCentres';
 import { useOpenThread } from '@/hooks/useOpenThread';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -61,12 +62,18 @@ export function CentreProfileScreen({ navigation, route }: ScreenProps<'CentrePr
         onPress={() => openThread({ centreId })}
       />
       <Button
+        maxFontScale={maxFontScales.largeText}
         variant="tonal"
         label={t('profile.requestQuote')}
         style={styles.action}
         onPress={() => navigation.navigate('NewRequest', { centreId })}
       />
-      <Button label={t('profile.book')} style={styles.action} onPress={openBooking} />
+      <Button
+        maxFontScale={maxFontScales.largeText}
+        label={t('profile.book')}
+        style={styles.action}
+        onPress={openBooking}
+      />
     </Row>
   );
 
