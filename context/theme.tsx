@@ -1,26 +1,18 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { createContext, type PropsWithChildren, useContext, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import { configureFonts, type MD3Theme, PaperProvider, useTheme } from 'react-native-paper';
 
 import { darkPalette, lightPalette, type Palette } from '@/constants/palette';
 import { fontFamilies } from '@/constants/typography';
 
 const PaletteContext = createContext<Palette>(lightPalette);
 
-function createPaperTheme(palette: Palette): MD3Theme {
-  const baseTheme = palette === darkPalette ? MD3DarkTheme : MD3LightTheme;
+function createPaperOverrides(palette: Palette) {
   return {
-    ...baseTheme,
+    dark: palette === darkPalette,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular } }),
     colors: {
-      ...baseTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onAccent,
       primaryContainer: palette.accentTint,
@@ -42,7 +34,8 @@ function createPaperTheme(palette: Palette): MD3Theme {
 /** Follows the system colour scheme. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
-  const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
+  // Merges into Paper's default theme. Importing `MD3LightTheme` would bundle all of Paper.
+  const paperTheme = useTheme<MD3Theme>(useMemo(() => createPaperOverrides(palette), [palette]));
   return (
     <PaletteContext value={palette}>
       <PaperProvider theme={paperTheme}>{children}</PaperProvider>

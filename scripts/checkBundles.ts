@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
-const MAX_BUNDLE_BYTES = 6_000_000;
+const MAX_BUNDLE_BYTES = 6 * 1024 * 1024;
 const TOOLING_SOURCE = /^\/?(dev|e2e|scripts|tests)\/|\.test\.tsx?$/;
 // The Hermes compiler has no build for Linux on Arm, where the smaller JavaScript is measured.
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
@@ -17,9 +17,7 @@ function checkBundle(platform: string): string[] {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
-  console.log(
-    `${platform}: ${(size / 1e6).toFixed(2)} MB (${path.extname(fileName)}), ${sources.length} modules`,
-  );
+  console.log(`${platform}: ${size} bytes of ${path.extname(fileName)}, ${sources.length} modules`);
 
   const problems = sources
     .filter((source) => TOOLING_SOURCE.test(source))

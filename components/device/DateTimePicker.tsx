@@ -1,6 +1,5 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -14,10 +13,10 @@ const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 /** Both locales show a 24-hour wheel. */
 const IOS_LOCALES = { en: 'en-GB', tr: 'tr-TR' };
 /** A day without a daylight saving transition, on which every time exists. */
-const REFERENCE_DATE = new Date(2020, 0, 15);
+const REFERENCE_DATE = '2020-01-15';
 
 function parseValue({ mode, value }: DateTimePickerProps): Date {
-  return parse(value, VALUE_FORMATS[mode], REFERENCE_DATE);
+  return parseISO(mode === 'date' ? value : `${REFERENCE_DATE}T${value}`);
 }
 
 function parseMinimumDate({ minimumDate }: DateTimePickerProps): Date | undefined {
