@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { exactAlarms } from './exactAlarms';
 
 jest.mock('expo-application', () => ({ applicationId: 'health.esen.app' }));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({}));
 jest.mock('expo-intent-launcher', () => ({
   ...jest.requireActual('expo-intent-launcher'),
   startActivityAsync: jest.fn(),
