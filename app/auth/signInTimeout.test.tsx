@@ -18,7 +18,7 @@ const adapter = jest.fn(
 
 const advanceTime = (elapsedMs: number) => act(() => jest.advanceTimersByTimeAsync(elapsedMs));
 
-beforeEach(() => {
+beforeEach(async () => {
   adapter.mockClear();
   client.setConfig({ adapter });
   renderScreen(EmailScreen, undefined, { user: null });

@@ -76,7 +76,7 @@ const EXPECTED_TEXT: Record<keyof RootRoutes | TabName, string> = {
   MedicationEditor: 'Daily times',
   Messages: 'Could you send an X-ray?',
   NewRequest: 'What do you need help with?',
-  Notifications: 'Nothing new yet',
+  Notifications: 'No notifications yet',
   OfferForm: 'Total for the treatment',
   Onboarding: 'A little about you',
   PatientTabs: 'Describe your complaint',
