@@ -2,6 +2,7 @@ import { MAX_COMPLAINT_LENGTH, MIN_COMPLAINT_LENGTH } from '@/constants/requests
 import type { RequestDetail } from '@/types/generated';
 import type { CentreChoice, DraftFile, RequestDraft } from '@/types/requestDraft';
 
+import { isActiveTarget } from './requests';
 import { countCodePoints } from './text';
 
 export function isValidComplaint(complaint: string): boolean {
@@ -38,7 +39,7 @@ export function copyToDraft(request: RequestDetail): Partial<RequestDraft> {
       attachmentId: id,
     })),
     centres: request.centres
-      .filter(({ status, revokedAt }) => status !== 'declined' && revokedAt === null)
+      .filter(isActiveTarget)
       .map(({ id, name }) => ({ id, name, areaIds: [request.areaId] })),
   };
 }

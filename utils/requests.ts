@@ -17,3 +17,8 @@ export function getCentreState({ status, seenAt, revokedAt }: TargetCentre): Cen
   if (revokedAt) return 'revoked';
   return status === 'sent' && seenAt ? 'seen' : status;
 }
+
+/** False once the centre has declined, or the patient has revoked its access. */
+export function isActiveTarget({ status, revokedAt }: TargetCentre): boolean {
+  return status !== 'declined' && revokedAt === null;
+}

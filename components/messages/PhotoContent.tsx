@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AttachmentImage } from '@/components/attachments/AttachmentImage';
 import { PhotoThumbnail } from '@/components/attachments/PhotoThumbnail';
 import { PhotoViewer } from '@/components/attachments/PhotoViewer';
+import { StoredPhoto } from '@/components/attachments/StoredPhoto';
 import { Touchable } from '@/components/ui';
-import { useStoredPhotoUri } from '@/hooks/useStoredPhotoUri';
-import type { StoredFile } from '@/types/media';
 import type { ChatFile } from '@/types/messages';
 
 export function PhotoContent({ file }: { file: ChatFile }) {
   const { t } = useTranslation('attachments');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  if (file.storedFile) return <QueuedPhoto file={file.storedFile} />;
+  if (file.storedFile) return <StoredPhoto file={file.storedFile} style={styles.photo} />;
   return (
     <>
       <Touchable
@@ -24,15 +22,6 @@ export function PhotoContent({ file }: { file: ChatFile }) {
       </Touchable>
       {isViewerOpen && <PhotoViewer photos={[file]} onClose={() => setIsViewerOpen(false)} />}
     </>
-  );
-}
-
-function QueuedPhoto({ file }: { file: StoredFile }) {
-  const uri = useStoredPhotoUri(file);
-  return (
-    <View style={styles.photo}>
-      {uri && <AttachmentImage cacheKey={file.id} uri={uri} fileName={file.name} />}
-    </View>
   );
 }
 

@@ -6,6 +6,7 @@ export { type Action, Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
+export { ConfirmButton } from './ConfirmButton';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DayHeading } from './DayHeading';
 export { DebouncedSearchField } from './DebouncedSearchField';

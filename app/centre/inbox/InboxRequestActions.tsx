@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Row } from '@/components/ui';
+import { Button, ConfirmButton, Row } from '@/components/ui';
 import { showToast } from '@/context/toast';
 import { useDeclineRequest, useWithdrawOffer } from '@/hooks/useInbox';
 import { useOpenThread } from '@/hooks/useOpenThread';
@@ -50,12 +49,16 @@ function DeclineButton({ requestId }: { requestId: string }) {
     if (navigation.isFocused()) navigation.goBack();
   });
   return (
-    <ConfirmedButton
+    <ConfirmButton
+      fill
+      size="small"
       label={t('detail.decline')}
-      title={t('detail.declineTitle')}
-      message={t('detail.declineMessage')}
-      confirmLabel={t('detail.declineAction')}
-      loading={decline.isPending}
+      confirmation={{
+        title: t('detail.declineTitle'),
+        message: t('detail.declineMessage'),
+        confirmLabel: t('detail.declineAction'),
+      }}
+      mutation={{ isPending: decline.isPending }}
       onConfirm={() => decline.mutate({ path: { request_id: requestId } })}
     />
   );
@@ -67,39 +70,17 @@ function WithdrawButton({ requestId, offerId }: { requestId: string; offerId: st
     showToast(t('detail.withdrawnToast'), { tone: 'success' }),
   );
   return (
-    <ConfirmedButton
+    <ConfirmButton
+      fill
+      size="small"
       label={t('detail.withdraw')}
-      title={t('detail.withdrawTitle')}
-      message={t('detail.withdrawMessage')}
-      confirmLabel={t('detail.withdraw')}
-      loading={withdrawal.isPending}
+      confirmation={{
+        title: t('detail.withdrawTitle'),
+        message: t('detail.withdrawMessage'),
+        confirmLabel: t('detail.withdraw'),
+      }}
+      mutation={{ isPending: withdrawal.isPending }}
       onConfirm={() => withdrawal.mutate({ path: { offer_id: offerId } })}
     />
-  );
-}
-
-interface ConfirmedButtonProps {
-  label: string;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  loading: boolean;
-  onConfirm: () => void;
-}
-
-/** Success removes the allowed action, which unmounts this button and its sheet. */
-function ConfirmedButton({ label, ...sheetProps }: ConfirmedButtonProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        fill
-        size="small"
-        variant="destructiveTonal"
-        label={label}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmSheet destructive visible={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
-    </>
   );
 }

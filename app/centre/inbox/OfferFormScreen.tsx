@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ComplaintQuote } from '@/components/requests/ComplaintQuote';
@@ -14,6 +13,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
 import { MAX_OFFER_NOTE_LENGTH } from '@/constants/requests';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useInboxRequest } from '@/hooks/useInbox';
 import { useOfferForm } from '@/hooks/useOfferForm';
 import type { InboxDetail } from '@/types/generated';
@@ -21,10 +21,10 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { InclusionsField, PriceFields, ValidityField } from './OfferFields';
 
-export function OfferFormScreen({ route, navigation }: ScreenProps<'OfferForm'>) {
+export function OfferFormScreen({ route }: ScreenProps<'OfferForm'>) {
   const { t } = useTranslation('inbox');
   const query = useInboxRequest(route.params.requestId);
-  if (query.data) return <OfferForm request={query.data} onSent={navigation.goBack} />;
+  if (query.data) return <OfferForm request={query.data} />;
   return (
     <Screen header={<BackHeader title={t('form.title')} />}>
       <QueryView query={query}>{() => null}</QueryView>
@@ -32,16 +32,12 @@ export function OfferFormScreen({ route, navigation }: ScreenProps<'OfferForm'>)
   );
 }
 
-function OfferForm({ request, onSent }: { request: InboxDetail; onSent: () => void }) {
+function OfferForm({ request }: { request: InboxDetail }) {
   const { t } = useTranslation(['inbox', 'errors']);
   const { control, isDirty, isSending, isSent, submit } = useOfferForm(request);
   // A colleague can answer, or the request can close, while the form is open.
   const isBlocked = !request.allowedActions.includes('send_offer') && !isSending && !isSent;
-
-  // An effect, so that the discard guard is inactive by the time the screen closes.
-  useEffect(() => {
-    if (isSent) onSent();
-  }, [isSent, onSent]);
+  useGoBackWhen(isSent);
 
   const footer = (
     <>

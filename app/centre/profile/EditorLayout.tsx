@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import {
   ScrollContent,
 } from '@/components/ui';
 import { showToast } from '@/context/toast';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useOwnCentre } from '@/hooks/useOwnCentre';
 import type { ManagedCentre } from '@/types/generated';
 
@@ -66,14 +66,12 @@ export function EditorForm({
   children,
 }: EditorFormProps) {
   const { t } = useTranslation(['centreEditor', 'common']);
-  const navigation = useNavigation();
   const isSaved = save.isSuccess || Boolean(isFinished);
 
   useEffect(() => {
-    if (!isSaved) return;
-    showToast(t('saved'), { tone: 'success' });
-    if (navigation.isFocused()) navigation.goBack();
-  }, [isSaved, navigation, t]);
+    if (isSaved) showToast(t('saved'), { tone: 'success' });
+  }, [isSaved, t]);
+  useGoBackWhen(isSaved);
 
   return (
     <Screen

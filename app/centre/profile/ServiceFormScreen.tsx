@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AreaChip } from '@/components/areas';
-import { ChipGroup, Field, FormTextField } from '@/components/ui';
+import { ChipGroup, ConfirmButton, Field, FormTextField } from '@/components/ui';
 import { DEFAULT_CURRENCY } from '@/constants/money';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useAreas } from '@/hooks/useAreas';
@@ -16,7 +16,6 @@ import { createServiceSchema, type ServiceFields, toServiceFields } from '@/util
 
 import { CentreLoader, EditorForm } from './EditorLayout';
 import { PriceFields } from './PriceFields';
-import { RemovalButton } from './RemovalButton';
 
 const NEW_SERVICE: Omit<ServiceFields, 'areaId'> = {
   name: '',
@@ -109,7 +108,8 @@ function ServiceForm({ title, centre, serviceId }: ServiceFormProps) {
       />
       <PriceFields form={form} />
       {service && (
-        <RemovalButton
+        <ConfirmButton
+          size="small"
           icon="archive-outline"
           label={t('services.archive')}
           confirmation={{
@@ -121,7 +121,7 @@ function ServiceForm({ title, centre, serviceId }: ServiceFormProps) {
             ),
             confirmLabel: t('services.archiveConfirm'),
           }}
-          removal={archive}
+          mutation={archive}
           onConfirm={() => archive.mutate(service.id)}
         />
       )}

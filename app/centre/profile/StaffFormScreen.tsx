@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/ui';
+import { ConfirmButton, FormTextField } from '@/components/ui';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useDeleteStaff, useSaveStaff } from '@/hooks/useOwnCentre';
 import type { CentreStaff } from '@/types/generated';
@@ -11,7 +11,6 @@ import type { ScreenProps } from '@/types/navigation';
 import { createStaffSchema } from '@/utils/schemas/centres';
 
 import { CentreLoader, EditorForm } from './EditorLayout';
-import { RemovalButton } from './RemovalButton';
 
 export function StaffFormScreen({ route }: ScreenProps<'CentreStaffForm'>) {
   const { t } = useTranslation('centreEditor');
@@ -71,7 +70,8 @@ function StaffForm({ title, member }: { title: string; member?: CentreStaff }) {
         returnKeyType="done"
       />
       {member && (
-        <RemovalButton
+        <ConfirmButton
+          size="small"
           icon="trash-outline"
           label={t('staff.remove')}
           confirmation={{
@@ -79,7 +79,7 @@ function StaffForm({ title, member }: { title: string; member?: CentreStaff }) {
             message: t('staff.removeMessage'),
             confirmLabel: t('staff.removeConfirm'),
           }}
-          removal={removal}
+          mutation={removal}
           onConfirm={() => removal.mutate(member.id)}
         />
       )}

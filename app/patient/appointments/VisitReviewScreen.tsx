@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +22,7 @@ import { MAX_TEXT_LENGTHS } from '@/constants/appointments';
 import { showToast } from '@/context/toast';
 import { useAppointment, useCreateReview } from '@/hooks/useAppointments';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { AppointmentView, ReviewCreation } from '@/types/generated';
 import type { ScreenProps } from '@/types/navigation';
@@ -42,11 +42,7 @@ export function VisitReviewScreen({ route, navigation }: ScreenProps<'VisitRevie
     defaultValues: { rating: 0, text: '' },
   });
   const isFormShown = !review.isIdle || query.data?.allowedActions.includes('review');
-
-  // Leaving waits for the render that has released the discard guard.
-  useEffect(() => {
-    if (review.isSuccess) navigation.goBack();
-  }, [review.isSuccess, navigation]);
+  useGoBackWhen(review.isSuccess);
 
   const submitReview = handleSubmit((body) =>
     review.mutate(

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseHistory } from '@/components/health/DoseHistory';
@@ -7,7 +7,7 @@ import {
   BackHeader,
   Button,
   Card,
-  ConfirmSheet,
+  ConfirmButton,
   EmptyState,
   IconText,
   Screen,
@@ -28,7 +28,6 @@ export function MedicationDetailScreen({
   const medication = useMedication(medicationId);
   const { deleteMedication } = useMedicationActions();
   const now = useCurrentTime();
-  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const header = <BackHeader title={t('detail.title')} />;
 
   if (!medication) {
@@ -64,22 +63,17 @@ export function MedicationDetailScreen({
           <IconText icon="alarm-outline" color="secondary" text={medication.times.join(' · ')} />
         </Card>
         <DoseHistory medication={medication} now={now} />
-        <Button
-          variant="destructiveTonal"
+        <ConfirmButton
           icon="trash-outline"
           label={t('detail.delete')}
-          onPress={() => setIsConfirmationOpen(true)}
+          confirmation={{
+            title: t('detail.deleteTitle', { name: medication.name }),
+            message: t('detail.deleteMessage'),
+            confirmLabel: t('detail.deleteConfirm'),
+          }}
+          onConfirm={confirmDeletion}
         />
       </ScrollContent>
-      <ConfirmSheet
-        destructive
-        visible={isConfirmationOpen}
-        title={t('detail.deleteTitle', { name: medication.name })}
-        message={t('detail.deleteMessage')}
-        confirmLabel={t('detail.deleteConfirm')}
-        onConfirm={confirmDeletion}
-        onClose={() => setIsConfirmationOpen(false)}
-      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,16 +19,14 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { showToast } from '@/context/toast';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useMedication, useMedicationActions } from '@/hooks/useMedications';
 import type { MedicationDetails } from '@/types/health';
 import type { ScreenProps } from '@/types/navigation';
 import { formatIsoDate } from '@/utils/dates';
 import { createDefaultMedication, createMedicationSchema } from '@/utils/schemas/health';
 
-export function MedicationEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'MedicationEditor'>): ReactElement {
+export function MedicationEditorScreen({ route }: ScreenProps<'MedicationEditor'>): ReactElement {
   const { t } = useTranslation(['health', 'common']);
   const { medicationId } = route.params;
   const medication = useMedication(medicationId);
@@ -40,11 +38,7 @@ export function MedicationEditorScreen({
   });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const active = useController({ control: form.control, name: 'active' }).field;
-
-  // Leaves after the render that releases the discard guard.
-  useEffect(() => {
-    if (isSubmitSuccessful) navigation.goBack();
-  }, [isSubmitSuccessful, navigation]);
+  useGoBackWhen(isSubmitSuccessful);
 
   const submitForm = form.handleSubmit((details) => {
     saveMedication(details, medicationId);

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AttachmentImage } from '@/components/attachments/AttachmentImage';
 import { PhotoThumbnail } from '@/components/attachments/PhotoThumbnail';
+import { StoredPhoto } from '@/components/attachments/StoredPhoto';
 import { IconButton, IconText, IconTile, Row, Stack, Text } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useStoredPhotoUri } from '@/hooks/useStoredPhotoUri';
 import type { DraftFile } from '@/types/requestDraft';
 import { formatFileSize } from '@/utils/fileSize';
 import { isLocalFile } from '@/utils/requestDraft';
@@ -80,18 +79,8 @@ function UploadStatus({ file, progress }: Pick<DraftFileRowProps, 'file' | 'prog
 function FilePreview({ file }: { file: DraftFile }) {
   const styles = useStyles();
   if (!file.mime.startsWith('image/')) return <IconTile icon="document-text" tone="teal" />;
-  if (isLocalFile(file)) return <LocalPhoto file={file} />;
+  if (isLocalFile(file)) return <StoredPhoto file={file} style={styles.preview} />;
   return <PhotoThumbnail photo={{ id: file.id, fileName: file.name }} style={styles.preview} />;
-}
-
-function LocalPhoto({ file }: { file: DraftFile }) {
-  const styles = useStyles();
-  const uri = useStoredPhotoUri(file);
-  return (
-    <View style={styles.preview}>
-      {uri && <AttachmentImage cacheKey={file.id} uri={uri} fileName={file.name} />}
-    </View>
-  );
 }
 
 const useStyles = createStyleHook((palette) => ({

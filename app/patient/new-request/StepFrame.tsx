@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ActionSheet, BackHeader, IconButton, Screen, WizardProgress } from '@/components/ui';
 import { REQUEST_STEPS } from '@/constants/requests';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useDraftActions, useDraftValue } from '@/hooks/useRequestDraft';
 import { useStepBack } from '@/hooks/useStepBack';
 import { hasDraftContent } from '@/utils/requestDraft';
@@ -12,7 +12,6 @@ import { hasDraftContent } from '@/utils/requestDraft';
 /** The header and footer of a step. Every kind of back navigation returns to the previous step. */
 export function StepFrame({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
   const { t } = useTranslation(['newRequest', 'common']);
-  const navigation = useNavigation();
   const step = useDraftValue((draft) => draft.step);
   const { getDraft, setStep, resetDraft } = useDraftActions();
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
@@ -23,10 +22,7 @@ export function StepFrame({ footer, children }: PropsWithChildren<{ footer: Reac
   const leaveWizard = () => setIsLeaving(true);
 
   useStepBack(previousStep && !isLeaving ? () => setStep(previousStep) : undefined);
-  // An effect, so that back navigation is no longer intercepted when it runs.
-  useEffect(() => {
-    if (isLeaving) navigation.goBack();
-  }, [isLeaving, navigation]);
+  useGoBackWhen(isLeaving);
 
   function confirmLeaving() {
     Keyboard.dismiss();

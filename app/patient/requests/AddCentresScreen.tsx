@@ -5,27 +5,24 @@ import { CentrePicker } from '@/components/requests/CentrePicker';
 import { BackHeader, Button, IconText, QueryView, Screen, Text } from '@/components/ui';
 import { MAX_REQUEST_CENTRE_COUNT } from '@/constants/requests';
 import { showToast } from '@/context/toast';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useAddRequestCentres, useRequest } from '@/hooks/useRequests';
 import type { ScreenProps } from '@/types/navigation';
 import type { CentreChoice } from '@/types/requestDraft';
 
-export function AddCentresScreen({ route, navigation }: ScreenProps<'AddCentres'>) {
+export function AddCentresScreen({ route }: ScreenProps<'AddCentres'>) {
   const { t } = useTranslation(['requests', 'newRequest']);
   const { requestId } = route.params;
   const query = useRequest(requestId);
   const addition = useAddRequestCentres();
   const [selection, setSelection] = useState<CentreChoice[]>([]);
   const request = query.data;
+  useGoBackWhen(addition.isSuccess);
 
   function addCentres() {
     addition.mutate(
       { path: { request_id: requestId }, body: { centreIds: selection.map(({ id }) => id) } },
-      {
-        onSuccess() {
-          showToast(t('centres.added'), { tone: 'success' });
-          navigation.goBack();
-        },
-      },
+      { onSuccess: () => showToast(t('centres.added'), { tone: 'success' }) },
     );
   }
 

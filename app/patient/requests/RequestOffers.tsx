@@ -9,7 +9,7 @@ import { useOrigin } from '@/hooks/useOrigin';
 import type { OfferDetail, OfferStatus, RequestDetail } from '@/types/generated';
 import { getDistanceKm } from '@/utils/geo';
 import { type CentreOffer, joinCentres } from '@/utils/offers';
-import { isActiveRequest } from '@/utils/requests';
+import { isActiveRequest, isActiveTarget } from '@/utils/requests';
 
 interface RequestOffersProps {
   request: RequestDetail;
@@ -60,9 +60,7 @@ function OfferSection(props: { title: string; offers: CentreOffer[]; areaId: str
 
 function NoOffers({ request }: { request: RequestDetail }) {
   const { t } = useTranslation('requests');
-  const canReceiveOffers = request.centres.some(
-    ({ status, revokedAt }) => status !== 'declined' && revokedAt === null,
-  );
+  const canReceiveOffers = request.centres.some(isActiveTarget);
   return (
     <Card>
       <EmptyState

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PatientDetailsFields } from '@/components/account/PatientDetailsFields';
@@ -14,18 +13,14 @@ import {
 import { spacing } from '@/constants/dimensions';
 import { showToast } from '@/context/toast';
 import { useUpdateProfile } from '@/hooks/useAccount';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { usePatientDetailsForm } from '@/hooks/usePatientDetailsForm';
-import type { ScreenProps } from '@/types/navigation';
 
-export function PersonalDetailsScreen({ navigation }: ScreenProps<'PersonalDetails'>) {
+export function PersonalDetailsScreen() {
   const { t } = useTranslation(['account', 'common']);
   const form = usePatientDetailsForm();
   const { mutate, isPending, isSuccess, error } = useUpdateProfile();
-
-  // Leaves in an effect, after the render that deactivates the DiscardGuard.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+  useGoBackWhen(isSuccess);
 
   const saveDetails = form.handleSubmit((body) =>
     mutate({ body }, { onSuccess: () => showToast(t('saved'), { tone: 'success' }) }),
