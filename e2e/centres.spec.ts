@@ -13,7 +13,7 @@ test('a patient finds centres without Turkish letters, compares them and starts 
   page,
 }) => {
   const suffix = randomUUID().slice(0, 8);
-  const names = [`Işık Diş ${suffix}`, `IŞIK Klinik ${suffix}`];
+  const names = [`Işık Diş ${suffix}`, `IŞIK Klinik ${suffix}`] as const;
   const [patient] = await Promise.all([
     createPatient(),
     ...names.map((name) => createStaff({ name })),

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { fillField, pressButton } from '@/tests/interactions';
+import { fillField, flushEffects, pressButton } from '@/tests/interactions';
 import { renderScreen } from '@/tests/render';
 import { client } from '@/types/generated/client.gen';
 
@@ -16,8 +16,6 @@ const adapter = jest.fn(
     }),
 );
 
-const advanceTime = (elapsedMs: number) => act(() => jest.advanceTimersByTimeAsync(elapsedMs));
-
 beforeEach(async () => {
   adapter.mockClear();
   client.setConfig({ adapter });
@@ -27,22 +25,21 @@ beforeEach(async () => {
 });
 
 test('shows a spinner until the timeout', async () => {
-  await advanceTime(9900);
+  await flushEffects(9900);
 
   expect(screen.getByRole('button', { name: 'Send code' })).toBeBusy();
 });
 
 test('shows an error after 10 seconds', async () => {
-  await advanceTime(10_100);
+  await flushEffects(10_100);
 
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
 });
 
 test('the retry button sends the same address again', async () => {
-  await advanceTime(10_100);
+  await flushEffects(10_100);
 
   await pressButton('Try again');
-  await advanceTime(0);
 
   const expectedBody = JSON.stringify({ email: 'elif@example.com' });
   expect(adapter.mock.calls.map(([{ data }]) => data)).toEqual([expectedBody, expectedBody]);

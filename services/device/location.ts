@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
 import type { LocationProvider } from '@/types/device';
+import { resolveWithin } from '@/utils/timeout';
 
 import { createPermissionRequester } from './permissions';
 
@@ -18,16 +19,9 @@ function getCurrentPosition(
   accuracy: Location.Accuracy,
   timeoutMs: number,
 ): Promise<Location.LocationObject | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs, null);
-    // The request rejects when location services are switched off.
-    Location.getCurrentPositionAsync({
-      accuracy,
-      mayShowUserSettingsDialog: false,
-    })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
+  // The request rejects when location services are switched off.
+  const position = Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false });
+  return resolveWithin(position, timeoutMs);
 }
 
 export const location: LocationProvider = {

@@ -8,6 +8,7 @@ import type {
   NotificationScheduler,
   ReminderTrigger,
 } from '@/types/localNotifications';
+import { resolveWithin } from '@/utils/timeout';
 
 import { createPermissionRequester } from './permissions';
 
@@ -74,16 +75,9 @@ async function configure(labels: NotificationLabels): Promise<void> {
 }
 
 /** Without a vendor configuration, the request rejects on Android and may never settle on iOS. */
-function getPushToken(): Promise<string | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, PUSH_TOKEN_TIMEOUT_MS, null);
-    Notifications.getDevicePushTokenAsync()
-      .then(
-        (token) => resolve(String(token.data)),
-        () => resolve(null),
-      )
-      .finally(() => clearTimeout(timer));
-  });
+async function getPushToken(): Promise<string | null> {
+  const token = await resolveWithin(Notifications.getDevicePushTokenAsync(), PUSH_TOKEN_TIMEOUT_MS);
+  return token && String(token.data);
 }
 
 export const notificationScheduler: NotificationScheduler = {

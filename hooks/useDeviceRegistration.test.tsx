@@ -3,6 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { i18n } from '@/services/i18n';
 import { stubApi, type StubRequest } from '@/tests/api';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
+import { flushEffects } from '@/tests/interactions';
 import { renderHookWithProviders } from '@/tests/render';
 import { createPatient } from '@/tests/users';
 
@@ -17,7 +18,7 @@ async function renderRegistration({ pushToken = null as string | null, isOnline 
   deviceServices.notificationScheduler.getPushToken = async () => pushToken;
   deviceServices.controls.setIsOnline(isOnline);
   renderHookWithProviders(useDeviceRegistration, { deviceServices });
-  await act(async () => undefined);
+  await flushEffects();
   return deviceServices.controls;
 }
 
