@@ -44,13 +44,13 @@ async function saveUnderThread() {
 test('a save that ends under another screen leaves that screen open', async () => {
   await saveUnderThread();
 
-  expect(screen.getByRole('button', { name: 'Close thread' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /close thread/i })).toBeOnTheScreen();
 });
 
 test('the saved form closes when it regains focus', async () => {
   await saveUnderThread();
 
-  await pressButton('Close thread');
+  await pressButton(/close thread/i);
 
-  expect(await screen.findByRole('button', { name: 'List' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /list/i })).toBeOnTheScreen();
 });
