@@ -4,6 +4,7 @@ import { getInboxRequest } from '@/types/generated';
 
 import { createCentre, createEmail, createPatient, createStaff } from './support/accounts';
 import { navigateTo, openApp } from './support/app';
+import { getButton } from './support/buttons';
 import { API_URL } from './support/environment';
 import { DENTAL_COMPLAINT, sendDentalRequest } from './support/requests';
 import { openConnectedApp } from './support/socket';
@@ -55,7 +56,7 @@ test('a banner opens the request that it announces', async ({ page }) => {
   await sendDentalRequest(patient, [staff]);
   await page.getByRole('alert').getByRole('button', { name: 'New request' }).click();
 
-  await expect(page.getByRole('button', { name: /offer/i })).toBeVisible();
+  await expect(getButton(page, /offer/i)).toBeVisible();
 });
 
 test('a patient sees who opened a request and ends that centre’s access', async ({ page }) => {

@@ -5,6 +5,7 @@ import { AccountScope } from '@/app/AccountScope';
 import { pageOf, stubApi } from '@/tests/api';
 import { createAppointment } from '@/tests/appointments';
 import { dentalArea } from '@/tests/areas';
+import { createArticle } from '@/tests/articles';
 import { createCentre, createCentreCard, createCentreService, createReview } from '@/tests/centres';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
 import { createMedication, storeHealthRecords } from '@/tests/health';
@@ -112,17 +113,7 @@ const registeredScreens = [
 ];
 
 beforeEach(() => {
-  const article = {
-    id: 'article-1',
-    areaId: 'dental',
-    title: 'Before an implant',
-    summary: 'What to ask.',
-    author: 'Esen editors',
-    body: 'Ask **first**.',
-    videoUrl: null,
-    durationMinutes: 4,
-    publishedAt: '2026-09-28T12:00:00Z',
-  };
+  const article = createArticle({ id: 'article-1' });
   stubApi({
     'GET /appointments': pageOf([createAppointment()]),
     'GET /appointments/appointment-1': createAppointment({

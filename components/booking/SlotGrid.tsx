@@ -8,7 +8,7 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Slot } from '@/types/generated';
 import { type DayPeriod, groupSlotsByPeriod } from '@/utils/slots';
 
-const periodIcons: Record<DayPeriod, IconName> = {
+const PERIOD_ICONS: Record<DayPeriod, IconName> = {
   night: 'moon-outline',
   morning: 'sunny-outline',
   afternoon: 'partly-sunny-outline',
@@ -28,7 +28,7 @@ export function SlotGrid({ slots, selectedStart, onSelect }: SlotGridProps) {
   return groupSlotsByPeriod(slots).map((group) => (
     <Stack key={group.period} gap="sm" style={styles.group}>
       <Row gap="sm">
-        <Icon name={periodIcons[group.period]} size={18} color="secondary" />
+        <Icon name={PERIOD_ICONS[group.period]} size={18} color="secondary" />
         <Text variant="cardTitle" color="secondary">
           {t(`time.${group.period}`)}
         </Text>

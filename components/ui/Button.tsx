@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const variantColors = {
+const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   tonal: { background: 'accentTint', foreground: 'accent' },
   text: { background: 'transparent', foreground: 'accent' },
@@ -26,7 +26,7 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
-  variant?: keyof typeof variantColors;
+  variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'small';
   trailingIcon?: IconName;
   /** Shows a spinner and ignores presses. */
@@ -55,7 +55,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const palette = usePalette();
-  const colors = variantColors[variant];
+  const colors = VARIANT_COLORS[variant];
   const foreground = disabled ? 'muted' : colors.foreground;
   const background = disabled && variant !== 'text' ? 'recessed' : colors.background;
 

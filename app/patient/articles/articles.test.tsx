@@ -4,6 +4,7 @@ import { Linking, Pressable } from 'react-native';
 import { LatestArticles } from '@/components/articles/LatestArticles';
 import { errorResponse, pageOf, stubApi } from '@/tests/api';
 import { dentalArea, eyeArea } from '@/tests/areas';
+import { createArticle } from '@/tests/articles';
 import { createFakeDeviceServices } from '@/tests/fakeDeviceServices';
 import { pressButton, pressControl } from '@/tests/interactions';
 import { renderScreen, renderWithProviders } from '@/tests/render';
@@ -12,21 +13,6 @@ import type { ArticleDetail } from '@/types/generated';
 
 import { ArticleScreen } from './ArticleScreen';
 import { ArticlesScreen } from './ArticlesScreen';
-
-function createArticle(overrides: Partial<ArticleDetail> = {}): ArticleDetail {
-  return {
-    id: 'implants',
-    areaId: 'dental',
-    title: 'Before an implant',
-    summary: 'What to ask.',
-    author: 'Esen editors',
-    body: 'Ask first.',
-    videoUrl: null,
-    durationMinutes: 4,
-    publishedAt: '2026-09-28T12:00:00Z',
-    ...overrides,
-  };
-}
 
 async function renderArticle(
   overrides: Partial<ArticleDetail> = {},
