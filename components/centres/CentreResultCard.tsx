@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { sizes, spacing } from '@/constants/dimensions';
 import { useCentreFormat } from '@/hooks/useCentreFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { CentreCard, StartingPrice } from '@/types/generated';
 import { formatPrice } from '@/utils/money';
@@ -92,6 +93,7 @@ export function CentreResultCard({
 function StartingPriceRow({ price: { serviceName, amount, currency } }: { price: StartingPrice }) {
   const { t } = useTranslation('centres');
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
 
   function describePrice(): string {
     if (amount === null) return t('priceOnRequest');
@@ -100,13 +102,11 @@ function StartingPriceRow({ price: { serviceName, amount, currency } }: { price:
   }
 
   return (
-    <Row justify="space-between">
-      <Stack fill>
-        <Text variant="label" color="secondary" numberOfLines={2}>
-          {serviceName}
-        </Text>
-      </Stack>
-      <Text variant="cardTitle" align="right">
+    <Row wrap={hasLargeText} justify="space-between" style={styles.priceRow}>
+      <Text variant="label" color="secondary" numberOfLines={2}>
+        {serviceName}
+      </Text>
+      <Text variant="cardTitle" style={styles.price}>
         {describePrice()}
       </Text>
     </Row>
@@ -116,6 +116,8 @@ function StartingPriceRow({ price: { serviceName, amount, currency } }: { price:
 const styles = StyleSheet.create({
   card: { gap: 0 },
   summary: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  priceRow: { rowGap: 0 },
+  price: { flexShrink: 0, maxWidth: '100%' },
   footer: { paddingLeft: spacing.lg },
   toggle: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, ListGroup, ListRow, Row, Text } from '@/components/ui';
 import { useAreas, useLocalizedName } from '@/hooks/useAreas';
 import { useCentreFormat } from '@/hooks/useCentreFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { CentreService } from '@/types/generated';
 
 interface ServiceGroupsProps {
@@ -16,6 +17,7 @@ export function ServiceGroups({ services, showsChevrons, onPress }: ServiceGroup
   const { formatMinutes, formatServicePrice } = useCentreFormat();
   const { data: areas } = useAreas();
   const getName = useLocalizedName();
+  const hasLargeText = useHasLargeText();
   const areaIds = [...new Set(services.map((service) => service.areaId))];
 
   return areaIds.map((areaId) => (
@@ -30,11 +32,14 @@ export function ServiceGroups({ services, showsChevrons, onPress }: ServiceGroup
             key={service.id}
             title={service.name}
             description={formatMinutes(service.durationMin)}
+            value={hasLargeText ? formatServicePrice(service) : undefined}
             trailing={
               <Row gap="xs" style={styles.price}>
-                <Text variant="metadataStrong" align="right">
-                  {formatServicePrice(service)}
-                </Text>
+                {!hasLargeText && (
+                  <Text variant="metadataStrong" align="right">
+                    {formatServicePrice(service)}
+                  </Text>
+                )}
                 {showsChevrons && <Icon name="chevron-forward" size={18} color="outline" />}
               </Row>
             }

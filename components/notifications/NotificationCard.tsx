@@ -5,6 +5,7 @@ import { Card, Row, Stack, Text } from '@/components/ui';
 import { radius } from '@/constants/dimensions';
 import { createStyleHook } from '@/context/theme';
 import { useArea, useLocalizedName } from '@/hooks/useAreas';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { NotificationItem } from '@/types/generated';
 import { formatTime } from '@/utils/dates';
@@ -24,6 +25,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const getName = useLocalizedName();
   const area = useArea(notification.areaId);
   const subject = notification.targetName ?? getName(area);
+  const hasLargeText = useHasLargeText();
   const isUnread = readAt === null;
   return (
     <Card
@@ -35,11 +37,11 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <Row align="flex-start">
         <NotificationIcon kind={kind} />
         <Stack fill gap="xxs">
-          <Row gap="sm" align="baseline">
+          <Row wrap={hasLargeText} gap="sm" align="baseline">
             <Text variant="cardTitle" color={isUnread ? 'text' : 'secondary'} style={styles.title}>
               {title}
             </Text>
-            <Text variant="metadata" color="muted">
+            <Text variant="metadata" color="muted" style={styles.time}>
               {time}
             </Text>
             {isUnread && <View style={styles.unreadDot} />}
@@ -59,6 +61,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
 }
 
 const useStyles = createStyleHook((palette) => ({
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
+  time: { flexShrink: 0 },
   unreadDot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: palette.accent },
 }));

@@ -70,7 +70,7 @@ export function RatingSummary({ rating, reviewCount, detail }: RatingSummaryProp
   const { t } = useTranslation();
   const countText = rating === null ? t('noReviews') : `(${reviewCount})`;
   return (
-    <Row gap="xs">
+    <Row wrap gap="xs" style={styles.summary}>
       {rating !== null && (
         <>
           <Icon name="star" size={14} color="star" />
@@ -88,5 +88,6 @@ export function RatingSummary({ rating, reviewCount, detail }: RatingSummaryProp
 
 const styles = StyleSheet.create({
   star: { padding: spacing.xs },
+  summary: { rowGap: 0 },
   mean: { flexShrink: 0 },
 });

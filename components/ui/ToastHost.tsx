@@ -8,6 +8,7 @@ import { durations } from '@/constants/motion';
 import { shadows } from '@/constants/palette';
 import { createStyleHook } from '@/context/theme';
 import { hideToast, type Toast, useToastStore } from '@/context/toast';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { FadeIn } from './FadeIn';
 import { Icon } from './Icon';
@@ -27,6 +28,7 @@ export function ToastHost() {
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const { message, tone, action } = toast;
 
   useEffect(() => {
@@ -40,7 +42,11 @@ function ToastView({ toast }: { toast: Toast }) {
       pointerEvents="box-none"
       style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <FadeIn role="alert" pointerEvents="box-none" style={styles.toast}>
+      <FadeIn
+        role="alert"
+        pointerEvents="box-none"
+        style={[styles.toast, !hasLargeText && styles.row]}
+      >
         <View pointerEvents="none" style={styles.message}>
           {tone && <Icon name={TONE_ICONS[tone]} color="onInverse" />}
           <Text variant="label" color="onInverse">
@@ -66,16 +72,15 @@ function ToastView({ toast }: { toast: Toast }) {
 const useStyles = createStyleHook((palette) => ({
   anchor: { position: 'absolute', left: sizes.gutter, right: sizes.gutter },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
     backgroundColor: palette.inverse,
     boxShadow: shadows.floating,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -48,7 +48,7 @@ export const requests: Translation<typeof english> = {
     cancelled: 'Talep iptal edildi',
   },
   centres: {
-    title: 'Gönderildiği merkezler',
+    title: 'Merkezler',
     add: 'Merkez ekle',
     addDescription_one: 'Bu talebe {{count}} merkez daha ekleyebilirsiniz.',
     addDescription_other: 'Bu talebe en fazla {{count}} merkez daha ekleyebilirsiniz.',

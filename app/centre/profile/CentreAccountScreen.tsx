@@ -32,7 +32,7 @@ export function CentreAccountScreen() {
         {/* Outside the query's states, so that signing out never depends on it. */}
         <ListGroup>
           <ListRow
-            leading={<Avatar round name={user.displayName} />}
+            leading={<Avatar round tone="accent" name={user.displayName} />}
             title={t('overview.account')}
             description={user.displayName}
             onPress={() => navigation.navigate('Account')}

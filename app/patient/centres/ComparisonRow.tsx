@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
+import { maxFontScales } from '@/constants/typography';
 
 export interface ComparisonCell {
   value: string;
@@ -48,12 +49,17 @@ export function ComparisonRow({ label, centreNames, columns }: ComparisonRowProp
                   <Text
                     variant={isAbsent ? 'metadata' : 'metadataStrong'}
                     color={isAbsent ? 'muted' : 'text'}
+                    maxFontSizeMultiplier={maxFontScales.fixedContainer}
                   >
                     {value}
                   </Text>
                 </Row>
                 {detail ? (
-                  <Text variant="caption" color="muted">
+                  <Text
+                    variant="caption"
+                    color="muted"
+                    maxFontSizeMultiplier={maxFontScales.fixedContainer}
+                  >
                     {detail}
                   </Text>
                 ) : null}

@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/dimensions';
 import { MAX_REQUEST_FILE_COUNT } from '@/constants/requests';
+import { maxFontScales } from '@/constants/typography';
 import { createStyleHook } from '@/context/theme';
 import { type DraftUploads, useAddDraftFiles } from '@/hooks/useDraftFiles';
 import { useDraftActions, useRequestDraft } from '@/hooks/useRequestDraft';
@@ -50,7 +51,11 @@ export function FilesStep({ uploads }: { uploads: DraftUploads }) {
           {SOURCES.map(({ source, icon, tone }) => (
             <Card key={source} onPress={() => addFiles(source)} style={styles.source}>
               <IconTile icon={icon} tone={tone} />
-              <Text variant="metadataStrong" align="center">
+              <Text
+                variant="metadataStrong"
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.largeText}
+              >
                 {t(`attachments:sources.${source}`)}
               </Text>
             </Card>

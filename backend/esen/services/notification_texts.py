@@ -42,7 +42,7 @@ NOTIFICATION_TEXTS: dict[NotificationKind, dict[Language, tuple[str, str]]] = {
     },
     NotificationKind.APPOINTMENT_COMPLETED: {
         Language.EN: ("How was your visit?", "Your review helps other patients choose."),
-        Language.TR: ("Ziyaretiniz nasıldı?", "Yorumunuz diğer hastalara yol gösterir."),
+        Language.TR: ("Randevunuz nasıl geçti?", "Yorumunuz diğer hastalara yol gösterir."),
     },
     NotificationKind.THREAD_MESSAGE: {
         Language.EN: ("New message", "Open the conversation to read it."),
