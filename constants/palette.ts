@@ -77,7 +77,7 @@ export const darkPalette: Palette = {
   violet: '#C3ADFA',
   violetTint: '#2C2252',
   rose: '#F9A3C8',
-  roseTint: '#451B30',
+  roseTint: '#47203F',
   teal: '#6ADBD0',
   tealTint: '#0F3838',
   neutral: '#BAC6D8',

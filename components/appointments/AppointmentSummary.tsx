@@ -40,7 +40,7 @@ export function AppointmentSummary({ appointment }: AppointmentProps) {
           <Text role="heading" aria-level={2} variant="heading">
             {formatDate(localDate, language)}
           </Text>
-          <Text variant="section" color="accent">{`${localTime} – ${localEndTime}`}</Text>
+          <Text variant="section" color="accent">{`${localTime}–${localEndTime}`}</Text>
           {timeDifference && <IconText icon="globe-outline" text={timeDifference} />}
         </Stack>
         <Divider />

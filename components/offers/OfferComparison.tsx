@@ -102,13 +102,18 @@ export function OfferComparison({ offers, areaId, onAccept }: OfferComparisonPro
           </TableRow>
           <TableRow {...rowProps}>
             {(offer) => (
-              <Button
-                size="small"
-                label={t('accept')}
-                accessibilityLabel={`${t('accept')}: ${offer.centre.name}`}
-                onPress={() => onAccept(offer)}
-                style={styles.acceptButton}
-              />
+              <>
+                <Text variant="caption" color="muted" numberOfLines={1}>
+                  {offer.centre.name}
+                </Text>
+                <Button
+                  size="small"
+                  label={t('accept')}
+                  accessibilityLabel={`${t('accept')}: ${offer.centre.name}`}
+                  onPress={() => onAccept(offer)}
+                  style={styles.acceptButton}
+                />
+              </>
             )}
           </TableRow>
         </View>

@@ -11,7 +11,10 @@ const FONT_SIZE_RATIO = 0.35;
 
 /** A name has the same tone on every screen. */
 export function getNameTone(name: string): Tone {
-  const hash = Array.from(name).reduce((sum, letter) => (sum * 27 + letter.charCodeAt(0)) % 997, 0);
+  const hash = Array.from(name).reduce(
+    (sum, letter) => (sum * 903 + letter.charCodeAt(0)) % 997,
+    0,
+  );
   return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'accent';
 }
 

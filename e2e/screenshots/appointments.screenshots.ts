@@ -26,7 +26,7 @@ async function openSeededAppointment(page: Page, status: AppointmentStatus) {
   const appointmentId = data.items.find((item) => item.status === status)?.id ?? '';
   await openApp(page, patient);
   await navigateTo(page, 'AppointmentDetail', { appointmentId });
-  await page.getByText(/^\d\d:\d\d – \d\d:\d\d$/).waitFor();
+  await page.getByText(/^\d\d:\d\d–\d\d:\d\d$/).waitFor();
 }
 
 captureScreens('appointments', {

@@ -40,7 +40,7 @@ export function StaffAppointmentCard({ appointment, showDate }: StaffAppointment
               </Text>
               {showDate && (
                 <Text variant="metadataStrong" color="secondary">
-                  {`${weekday} ${localTime} – ${localEndTime}`}
+                  {`${weekday} ${localTime}–${localEndTime}`}
                 </Text>
               )}
             </Stack>
