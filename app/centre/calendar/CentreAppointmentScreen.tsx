@@ -48,15 +48,17 @@ export function CentreAppointmentScreen({ route }: ScreenProps<'AppointmentDetai
 }
 
 function PatientContactRow({ appointment }: { appointment: AppointmentView }) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'inbox']);
   const { openThread, isPending } = useOpenThread();
-  const { id, patientName, patientAge, patientCity } = appointment;
+  const { id, patientName, patientAge: age, patientCity } = appointment;
   return (
     <ListGroup>
       <ListRow
         leading={<Avatar name={patientName} />}
         title={patientName}
-        description={[patientAge, patientCity].filter(Boolean).join(' · ')}
+        description={[age !== null && t('inbox:age', { age }), patientCity]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={
           <IconButton
             variant="tonal"
