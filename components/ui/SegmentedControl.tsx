@@ -61,6 +61,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyleHook((palette) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: trackPadding,
     borderRadius: radius.control,
     backgroundColor: palette.recessed,
