@@ -8,9 +8,9 @@ import { createStyleHook } from '@/context/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const trackPadding = 3;
+const TRACK_PADDING = 3;
 /** With more options, large text would break words on a 360-point screen. */
-const maxLargeTextOptionCount = 3;
+const MAX_LARGE_TEXT_OPTION_COUNT = 3;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const maxFontScale =
-    options.length > maxLargeTextOptionCount
+    options.length > MAX_LARGE_TEXT_OPTION_COUNT
       ? maxFontScales.fixedContainer
       : maxFontScales.largeText;
   return (
@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             haptic
             role="tab"
             aria-selected={isSelected}
-            hitSlop={trackPadding}
+            hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -62,7 +62,7 @@ const useStyles = createStyleHook((palette) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: trackPadding,
+    padding: TRACK_PADDING,
     borderRadius: radius.control,
     backgroundColor: palette.recessed,
   },
@@ -70,7 +70,7 @@ const useStyles = createStyleHook((palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    minHeight: sizes.touchTarget - 2 * trackPadding,
+    minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.segment,
   },
