@@ -3,7 +3,7 @@ export const home = {
   account: 'Profile',
   describe: 'Describe your complaint',
   describeDetail: 'Get free offers from centres near you',
-  placeholder: 'My back tooth aches when…',
+  placeholder: 'My back tooth aches…',
   resume: 'Finish your request',
   resumeDetail: 'Your draft is saved, and hasn’t been sent',
   search: 'Search centres or treatments',

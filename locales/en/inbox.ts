@@ -37,7 +37,7 @@ export const inbox = {
       'The patient accepted your offer. Their appointment request will appear in Calendar.',
     accessNotice: 'The patient can see when your centre opens this request or its files.',
     offlineNotice: 'Connect to the internet to see the files and to reply.',
-    ask: 'Ask a question',
+    ask: 'Ask patient',
     message: 'Message',
     makeOffer: 'Make an offer',
     decline: 'Decline',

@@ -19,7 +19,7 @@ function CardAndWizard(props: ScreenProps<'NewRequest'>) {
 }
 
 async function typeOnCard(text: string) {
-  const getField = () => screen.getByPlaceholderText('My back tooth aches when…');
+  const getField = () => screen.getByPlaceholderText('My back tooth aches…');
   await waitFor(() => expect(getField()).toHaveProp('readOnly', false));
   fireEvent.changeText(getField(), text);
 }
