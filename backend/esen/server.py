@@ -1,11 +1,16 @@
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
 MAX_SOCKET_FRAME_BYTES = 64 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# The default of 700 allocations starts several garbage collections in each list request.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     config = uvicorn.Config(
         app,
         host=host,

@@ -191,7 +191,7 @@ def _build_view(row: Row, caller: Caller, now: datetime) -> AppointmentView:
     time_zone = ZoneInfo(row["time_zone"])
     birth_year = row["patient_birth_year"]
     row |= _format_local_start(row["starts_at"], time_zone)
-    row["local_end_time"] = f"{row['ends_at'].astimezone(time_zone):%H:%M}"
+    row["local_end_time"] = row["ends_at"].astimezone(time_zone).time().isoformat("minutes")
     row["patient_age"] = None if birth_year is None else now.year - birth_year
     row["replaces"] = _build_link(row["replaced_id"], row["replaced_starts_at"], time_zone)
     row["replacement"] = _build_link(row["replacement_id"], row["replacement_starts_at"], time_zone)
@@ -205,7 +205,7 @@ def _build_view(row: Row, caller: Caller, now: datetime) -> AppointmentView:
 
 def _format_local_start(starts_at: datetime, time_zone: ZoneInfo) -> Row:
     local_start = starts_at.astimezone(time_zone)
-    return {"local_date": local_start.date(), "local_time": f"{local_start:%H:%M}"}
+    return {"local_date": local_start.date(), "local_time": local_start.time().isoformat("minutes")}
 
 
 def _build_link(linked_id: UUID | None, starts_at: datetime, time_zone: ZoneInfo) -> Row | None:

@@ -52,7 +52,11 @@ MESSAGE_FIELDS = (
     .outerjoin(Attachment, col(Attachment.message_id) == Message.id)
     .where(IS_IN_THREAD)
 )
-MESSAGES = PagedQuery(MESSAGE_FIELDS, col(Message.sent_at), col(Message.id))
+MESSAGES = PagedQuery(
+    MESSAGE_FIELDS.where(VISIBLE_THREAD.correlate(None).exists()),
+    col(Message.sent_at),
+    col(Message.id),
+)
 SENT_MESSAGE = MESSAGE_FIELDS.where(
     col(Message.sender_id) == bindparam("sender_id"),
     col(Message.client_id) == bindparam("client_id"),
@@ -64,9 +68,12 @@ async def list_messages(
 ) -> Page[ThreadMessage]:
     """Newest first."""
     viewer = get_viewer_parameters(caller)
-    if await database.fetch_one(VISIBLE_THREAD, thread_id=thread_id, **viewer) is None:
+    result = await MESSAGES.fetch_page(database, page, thread_id=thread_id, **viewer)
+    # Only an empty page needs a second query, to tell an empty thread from a hidden one.
+    if not (
+        result["items"] or await database.fetch_one(VISIBLE_THREAD, thread_id=thread_id, **viewer)
+    ):
         raise create_not_found_error(thread_id)
-    result = await MESSAGES.fetch_page(database, page, thread_id=thread_id)
     result["items"] = [_nest_attachment(row) for row in result["items"]]
     return Page[ThreadMessage].model_validate(result)
 
