@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -18,7 +18,7 @@ from esen.schemas.events import MessageNewEvent, MessageReadEvent
 from esen.schemas.messages import MessageCreation, ThreadMessage
 from esen.services.attachments import lock_unattached
 from esen.services.notifier import notify_users
-from esen.services.queries import PagedQuery, PageRequest, select_fields
+from esen.services.queries import ColumnSelect, PagedQuery, PageRequest, select_fields
 from esen.services.sessions import Caller, require_consent
 from esen.services.thread_access import (
     IS_FROM_PATIENT,
@@ -50,14 +50,28 @@ MESSAGE_FIELDS = (
     .join(Thread, col(Thread.id) == Message.thread_id)
     .outerjoin(User, col(User.id) == Message.sender_id)
     .outerjoin(Attachment, col(Attachment.message_id) == Message.id)
-    .where(IS_IN_THREAD)
 )
-MESSAGES = PagedQuery(
-    MESSAGE_FIELDS.where(VISIBLE_THREAD.correlate(None).exists()),
+
+
+class MessagePageQuery(PagedQuery):
+    """Joins after the limit. Otherwise the plan for an average thread joins all of a long one."""
+
+    def _sort_and_limit(
+        self, statement: ColumnSelect, row_limit: ColumnElement[int]
+    ) -> ColumnSelect:
+        page = super()._sort_and_limit(statement, row_limit).subquery()
+        sort_keys = (page.c[name] for name in self._key_names)
+        messages = MESSAGE_FIELDS.add_columns(*sort_keys).join(page, page.c.id == Message.id)
+        return messages.order_by(*self._sort_order)
+
+
+MESSAGES = MessagePageQuery(
+    select(col(Message.id)).where(IS_IN_THREAD, VISIBLE_THREAD.correlate(None).exists()),
     col(Message.sent_at),
     col(Message.id),
 )
 SENT_MESSAGE = MESSAGE_FIELDS.where(
+    IS_IN_THREAD,
     col(Message.sender_id) == bindparam("sender_id"),
     col(Message.client_id) == bindparam("client_id"),
 )
